@@ -1,0 +1,76 @@
+import { createContext, useMemo, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { colors, radii, sizes } from '../styles/tokens';
+import { AppText } from './AppText';
+import { ConfirmDialog } from './ConfirmDialog';
+import { OverlayHost } from './OverlayHost';
+
+const SNACKBAR_DURATION_MS = 4000;
+
+export const FeedbackContext = createContext(null);
+
+/** Shows the app's one confirmation dialog and its one snackbar. */
+export function FeedbackProvider({ children }) {
+  const [confirmation, setConfirmation] = useState(null);
+  const [snackbar, setSnackbar] = useState(null);
+
+  const feedback = useMemo(
+    () => ({
+      confirm: (dialogProps) => new Promise((resolve) => setConfirmation({ dialogProps, resolve })),
+      showSnackbar(text) {
+        setSnackbar((previous) => ({ text, key: (previous?.key ?? 0) + 1 }));
+        AccessibilityInfo.announceForAccessibility(text);
+      },
+    }),
+    [],
+  );
+
+  function closeDialog(isConfirmed) {
+    setConfirmation(null);
+    confirmation.resolve(isConfirmed);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <Portal.Host>
+        <OverlayHost>
+          {children}
+          {confirmation && (
+            <ConfirmDialog
+              {...confirmation.dialogProps}
+              onConfirm={() => closeDialog(true)}
+              onCancel={() => closeDialog(false)}
+            />
+          )}
+        </OverlayHost>
+      </Portal.Host>
+      {snackbar && (
+        <Snackbar
+          visible
+          key={snackbar.key}
+          duration={SNACKBAR_DURATION_MS}
+          onDismiss={() => setSnackbar(null)}
+          wrapperStyle={styles.snackbarArea}
+          style={styles.snackbar}
+        >
+          <AppText variant="bodySmall">{snackbar.text}</AppText>
+        </Snackbar>
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Above the tab bar and a pinned button, and never in the way of a tap.
+  snackbarArea: { bottom: 80, alignItems: 'center', pointerEvents: 'none' },
+  snackbar: {
+    width: '92%',
+    maxWidth: sizes.dialogWidth,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    pointerEvents: 'none',
+  },
+});

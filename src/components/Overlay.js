@@ -1,0 +1,53 @@
+import { use, useEffect } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { colors } from '../styles/tokens';
+import { OverlayCountContext } from './OverlayHost';
+
+/**
+ * The modal layer of sheets, dialogs and viewers, shown while mounted. The backdrop, Android's
+ * back button and VoiceOver's escape gesture call `onDismiss`. Children render in a portal, so
+ * they have no access to the screen's navigation context.
+ */
+export function Overlay({ label, role = 'dialog', onDismiss, children }) {
+  const setOverlayCount = use(OverlayCountContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <Portal>
+      <View
+        role={role}
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View entering={FadeIn.duration(160)} style={styles.backdrop}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.backdropTarget} />
+        </Animated.View>
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  backdropTarget: { flex: 1 },
+});

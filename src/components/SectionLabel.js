@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { Row } from './Row';
+
+export function SectionLabel({ label, detail, style }) {
+  return (
+    <Row justify="space-between" style={style}>
+      <AppText role="heading" variant="label" style={styles.label}>
+        {label}
+      </AppText>
+      {detail ? <AppText variant="caption">{detail}</AppText> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});
