@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, tones } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Row } from './Row';
+
+export const SEAT_SIZE = sizes.touchTarget + 4;
+
+function outline({ color, tint }) {
+  return { color, style: { borderColor: color, backgroundColor: tint } };
+}
+
+function fill(color, backgroundColor) {
+  return { color, style: { borderColor: backgroundColor, backgroundColor } };
+}
+
+// Within one map each variant has its own icon, so that colour is never the only difference.
+const VARIANTS = {
+  available: { label: 'Free', ...outline(tones.success) },
+  selected: { label: 'Selected', icon: 'checkmark', ...fill(colors.onAccent, colors.accent) },
+  booked: { label: 'Booked', icon: 'person', ...fill(colors.textSecondary, colors.control) },
+  boarded: { label: 'Boarded', icon: 'checkmark', ...outline(tones.success) },
+  unchecked: { label: 'Unchecked', icon: 'person', ...outline(tones.accent) },
+  no_show: { label: 'No-show', icon: 'close', ...outline(tones.danger) },
+  empty: { label: 'Free', ...fill(colors.textSecondary, colors.control) },
+};
+
+export function Seat({ number, variant, passengerName, disabled, onPress }) {
+  const { label, icon, color, style } = VARIANTS[variant];
+  const Container = onPress ? PressableScale : View;
+  const containerProps = onPress ? { onPress, disabled } : { accessible: true, role: 'img' };
+
+  return (
+    <Container
+      aria-label={[`Seat ${number}`, label.toLowerCase(), passengerName].filter(Boolean).join(', ')}
+      style={[styles.seat, style]}
+      {...containerProps}
+    >
+      <AppText isTabular maxFontSizeMultiplier={1.4} style={{ color }}>
+        {number}
+      </AppText>
+      {icon && <Icon name={icon} size={12} color={color} />}
+    </Container>
+  );
+}
+
+export function SeatLegendItem({ variant }) {
+  const { label, icon, color, style } = VARIANTS[variant];
+  return (
+    <Row gap={6}>
+      <View style={[styles.seat, styles.swatch, style]}>
+        {icon && <Icon name={icon} size={10} color={color} />}
+      </View>
+      <AppText variant="caption">{label}</AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  seat: {
+    width: SEAT_SIZE,
+    height: SEAT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radii.tile,
+  },
+  swatch: { width: 18, height: 18, borderRadius: 6 },
+});
