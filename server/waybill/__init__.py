@@ -1,0 +1,1 @@
+"""The Waybill API server."""

@@ -1,0 +1,107 @@
+"""What every route shares: a transaction, an operation id and documented errors."""
+
+from collections.abc import Callable
+from functools import wraps
+from http import HTTPStatus
+from typing import Any
+
+import flask_smorest
+from flask import Request, request
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import BadRequest
+
+from waybill.services.errors import UnauthorizedError
+from waybill.services.sessions import authenticate_access_token
+from waybill.services.transaction import run_in_transaction
+
+SECURITY_SCHEMES = {
+    "accessToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
+    "apiKey": {"type": "http", "scheme": "bearer"},
+}
+
+View = Callable[..., Any]
+
+
+class ArgumentsParser(FlaskParser):
+    def load_json(self, req: Request, schema: Any) -> Any:
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError):
+            # Python's JSON decoder raises these for deep nesting and for very long integers.
+            raise BadRequest("The body is not valid JSON") from None
+
+
+class Blueprint(flask_smorest.Blueprint):
+    """Runs each view in `run_in_transaction` and names its operation after the function."""
+
+    ARGUMENTS_PARSER = ArgumentsParser()
+
+    def route(self, rule: str, **options: Any) -> Callable[[View], View]:
+        register_route = super().route(rule, **options)
+
+        def decorate(view: View) -> View:
+            first_word, *other_words = view.__name__.split("_")
+            operation_id = first_word + "".join(word.capitalize() for word in other_words)
+            register_route(self.doc(operationId=operation_id)(_wrap_in_transaction(view)))
+            return view
+
+        return decorate
+
+
+def authenticate(view: View) -> View:
+    """Require the access token of an approved account and pass its `Actor` as first argument."""
+
+    @document_security("accessToken")
+    @wraps(view)
+    def authenticated_view(*args: Any, **kwargs: Any) -> Any:
+        actor, _expires_at = authenticate_access_token(get_bearer_token())
+        return view(actor, *args, **kwargs)
+
+    return authenticated_view
+
+
+def get_bearer_token() -> str:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError("missing_token", "Authorization must hold a bearer token")
+    return authorization.token
+
+
+def document_security(scheme_name: str) -> Callable[[View], View]:
+    statuses = (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN, HTTPStatus.NOT_FOUND)
+    decorator: Callable[[View], View] = Blueprint.doc(
+        security=[{scheme_name: []}], responses={status.value: status.name for status in statuses}
+    )
+    return decorator
+
+
+def limit_body(max_bytes: int) -> Callable[[View], View]:
+    """Replace the default request body limit. It goes above the `arguments` decorators."""
+
+    def decorate(view: View) -> View:
+        @wraps(view)
+        def limited_view(*args: Any, **kwargs: Any) -> Any:
+            request.max_content_length = max_bytes
+            return view(*args, **kwargs)
+
+        return limited_view
+
+    return decorate
+
+
+def _wrap_in_transaction(view: View) -> View:
+    @wraps(view)
+    def transactional_view(**path_arguments: Any) -> Any:
+        is_first_attempt = True
+
+        def run_view() -> Any:
+            nonlocal is_first_attempt
+            if not is_first_attempt:
+                for file in request.files.values():
+                    file.stream.seek(0)
+            is_first_attempt = False
+            return view(**path_arguments)
+
+        return run_in_transaction(run_view)
+
+    return transactional_view

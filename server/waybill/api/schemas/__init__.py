@@ -1,0 +1,1 @@
+"""Declarations that validate requests, serialise responses and generate OpenAPI."""

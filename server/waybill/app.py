@@ -1,0 +1,32 @@
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+
+from flask import Flask
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from waybill.api import register_api
+from waybill.api.rate_limits import limiter
+from waybill.api.request_log import init_request_log
+from waybill.gateways import Gateways
+from waybill.models import db
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(config: Mapping[str, Any], gateways: Gateways) -> Flask:
+    """Build the application from the result of `load_config` and the external systems to use."""
+    app = Flask("waybill", static_folder=None)
+    app.config.update(config)
+    app.extensions["gateways"] = gateways
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    init_request_log(app)
+    limiter.init_app(app)
+    register_api(app)
+
+    if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app

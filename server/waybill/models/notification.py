@@ -1,0 +1,41 @@
+import uuid
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import JSON, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from waybill.clock import get_current_time
+from waybill.models.account import Account
+from waybill.models.base import Base, UuidPrimaryKey, create_partial_index
+from waybill.models.enums import NotificationKind
+from waybill.models.trip import Trip
+
+
+class Notification(UuidPrimaryKey, Base):
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "account_id", "at", "id"),
+        Index(None, "trip_id", "at", "id"),
+        create_partial_index("ix_notifications_unread", "account_id", where="read_at IS NULL"),
+        create_partial_index(
+            "ix_notifications_unmailed", "kind", "at", where="read_at IS NULL AND mailed_at IS NULL"
+        ),
+    )
+
+    account_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("accounts.id"))
+    kind: Mapped[NotificationKind]
+    trip_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("trips.id", ondelete="SET NULL"))
+    title: Mapped[str]
+    body: Mapped[str]
+    data: Mapped[dict[str, Any]] = mapped_column(JSON, default=dict)
+    at: Mapped[datetime] = mapped_column(default=get_current_time)
+    read_at: Mapped[datetime | None]
+    mailed_at: Mapped[datetime | None]
+
+    account: Mapped[Account] = relationship()
+    trip: Mapped[Trip | None] = relationship()
+
+    @property
+    def read(self) -> bool:
+        return self.read_at is not None

@@ -1,0 +1,1 @@
+"""Business rules and company scoping. Services never commit and never read the request."""
