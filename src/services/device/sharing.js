@@ -1,0 +1,7 @@
+import * as Clipboard from 'expo-clipboard';
+import { Share } from 'react-native';
+
+export const sharing = {
+  shareText: (text) => Share.share({ message: text }),
+  copyText: (text) => Clipboard.setStringAsync(text),
+};
