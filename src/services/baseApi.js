@@ -1,0 +1,16 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+/** Converts a promise into the `{data}` or `{error}` that RTK Query expects. */
+export function toQueryResult(promise) {
+  return promise.then(
+    (data) => ({ data: data ?? null }),
+    (error) => ({ error }),
+  );
+}
+
+/** The API without endpoints; the generated ones are injected into it. */
+export const baseApi = createApi({
+  baseQuery: (request, { extra }) => toQueryResult(extra.sessions.send(request)),
+  refetchOnMountOrArgChange: true,
+  endpoints: () => ({}),
+});
