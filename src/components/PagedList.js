@@ -18,12 +18,20 @@ function getItemId(item) {
  * A list with its loading, error and `empty` states, pull to refresh and paging. `list` is
  * {items, isLoading?, error?, refetch?, isRefreshing?, loadMore?, isLoadingMore?}.
  */
-export function PagedList({ list, empty, skeletonShape, gap = spacing.md, ...listProps }) {
+export function PagedList({
+  list,
+  empty,
+  skeletonShape,
+  isEdgeToEdge,
+  gap = isEdgeToEdge ? 0 : spacing.md,
+  ...listProps
+}) {
   const { items, isLoading, error, refetch, isRefreshing, loadMore, isLoadingMore } = list;
   const Separator = useCallback(() => <View style={{ height: gap }} />, [gap]);
+  const skeletonPadding = isEdgeToEdge && styles.content;
 
   function renderEmptyState() {
-    if (isLoading) return <SkeletonList shape={skeletonShape} />;
+    if (isLoading) return <SkeletonList shape={skeletonShape} style={skeletonPadding} />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     return empty;
   }
@@ -36,7 +44,7 @@ export function PagedList({ list, empty, skeletonShape, gap = spacing.md, ...lis
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={
         isLoadingMore ? (
-          <SkeletonList shape={skeletonShape} count={1} style={styles.footer} />
+          <SkeletonList shape={skeletonShape} count={1} style={[styles.footer, skeletonPadding]} />
         ) : null
       }
       refreshControl={refetch && <PullToRefresh isRefreshing={isRefreshing} onRefresh={refetch} />}
@@ -44,7 +52,7 @@ export function PagedList({ list, empty, skeletonShape, gap = spacing.md, ...lis
       maintainVisibleContentPosition={FREE_SCROLL_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isEdgeToEdge ? undefined : styles.content}
       {...listProps}
     />
   );

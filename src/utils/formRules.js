@@ -1,12 +1,15 @@
 export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+
+export function limitLength(maxLength) {
+  return { maxLength: { value: maxLength, message: `Use at most ${maxLength} characters` } };
+}
 
 /** Rules for text that must hold more than spaces. `message` says what to enter. */
 export function requireText(message, maxLength) {
   return {
     validate: (value) => Boolean(value?.trim()) || message,
-    ...(maxLength && {
-      maxLength: { value: maxLength, message: `Use at most ${maxLength} characters` },
-    }),
+    ...(maxLength && limitLength(maxLength)),
   };
 }
 
@@ -17,6 +20,7 @@ export const emailRules = {
 
 export const newPasswordRules = {
   required: 'Enter a password',
+  ...limitLength(MAX_PASSWORD_LENGTH),
   minLength: {
     value: MIN_PASSWORD_LENGTH,
     message: `Use at least ${MIN_PASSWORD_LENGTH} characters`,
