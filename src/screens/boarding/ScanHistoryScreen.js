@@ -1,0 +1,36 @@
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useManifest } from '../../hooks/useManifest';
+import { useNow } from '../../hooks/useNow';
+import { usePagedList } from '../../hooks/usePagedList';
+import { joinDetails } from '../../utils/text';
+import { formatDateTime } from '../../utils/time';
+import { ScanHistoryCard } from './ScanHistoryCard';
+
+export default function ScanHistoryScreen({ route }) {
+  const { tripId } = route.params;
+  const { trip } = useManifest(tripId);
+  const validations = usePagedList('listValidations', { tripId });
+  const now = useNow();
+
+  return (
+    <Screen
+      layout="fixed"
+      title="Scan history"
+      caption={trip && joinDetails(trip.route_name, formatDateTime(trip.depart_at))}
+    >
+      <PagedList
+        list={validations}
+        renderItem={({ item }) => <ScanHistoryCard validation={item} now={now} />}
+        empty={
+          <EmptyState
+            icon="qr-code-outline"
+            title="No scans yet"
+            message="Every ticket that is scanned or typed in for this trip is listed here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

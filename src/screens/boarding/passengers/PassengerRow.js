@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { AppText } from '../../../components/AppText';
+import { IconTile } from '../../../components/IconTile';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { colors, spacing } from '../../../styles/tokens';
+import { BOOKING_STATES } from '../../../utils/labels';
+import { joinDetails, pluralize } from '../../../utils/text';
+import { SYNC_LABELS, SyncLabel } from '../SyncLabel';
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** Memoised: a scan changes one booking object, and only its row renders again. */
+export const PassengerRow = memo(function PassengerRow({ booking, onSelect, onLongPress }) {
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const state = BOOKING_STATES[booking.state];
+  const syncState = booking.state === 'boarded' ? booking.sync_state : undefined;
+  const tickets = pluralize(booking.ticket_count, 'ticket');
+  const statePill = <Pill label={state.label} tone={state.tone} icon={state.icon} />;
+  const spokenParts = [
+    `Seat ${booking.seat}`,
+    booking.passenger_name,
+    state.label,
+    SYNC_LABELS[syncState]?.label,
+    tickets,
+    booking.booking_code,
+  ];
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => onSelect(booking.id)}
+      onLongPress={() => onLongPress(booking)}
+      rippleColor={colors.pressed}
+      underlayColor={colors.pressed}
+    >
+      <Row style={styles.row}>
+        <IconTile text={booking.seat} tone={state.tone} />
+        <Stack fill gap={2} align="flex-start">
+          <AppText numberOfLines={2} style={styles.name}>
+            {booking.passenger_name}
+          </AppText>
+          <AppText variant="caption">{joinDetails(booking.booking_code, tickets)}</AppText>
+          <SyncLabel syncState={syncState} />
+          {hasLargeText && statePill}
+        </Stack>
+        {!hasLargeText && statePill}
+      </Row>
+    </TouchableRipple>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,33 @@
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { TripStatusPills } from '../../components/TripStatusPills';
+import { OfflineReadiness } from './OfflineReadiness';
+
+export function BoardingCard({ trip, savedAt, now }) {
+  const { validated_count: boardedCount, booked_count: bookedCount } = trip;
+  return (
+    <Card>
+      <Row wrap gap="sm" justify="space-between">
+        <Row
+          accessible
+          role="group"
+          aria-label={`${boardedCount} of ${bookedCount} boarded`}
+          gap="xs"
+          align="baseline"
+        >
+          <AppText variant="hero" isTabular>
+            {boardedCount}
+          </AppText>
+          <AppText variant="paragraph" color="textSecondary" isTabular>
+            {`/ ${bookedCount} boarded`}
+          </AppText>
+        </Row>
+        <TripStatusPills trip={trip} now={now} />
+      </Row>
+      <ProgressBar value={boardedCount} total={bookedCount} />
+      <OfflineReadiness savedAt={savedAt} now={now} justify="flex-start" />
+    </Card>
+  );
+}

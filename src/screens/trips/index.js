@@ -1,0 +1,5 @@
+import TripDetailScreen from './TripDetailScreen';
+
+export { default as MyTripsScreen } from './MyTripsScreen';
+
+export const tripsScreens = { TripDetail: TripDetailScreen };
