@@ -11,6 +11,12 @@ from waybill.api.schemas.common import ErrorSchema
 
 BLUEPRINT_MODULES: tuple[str, ...] = (
     "health",
+    "auth",
+    "me",
+    "companies",
+    "accounts",
+    "buses",
+    "routes",
 )
 
 

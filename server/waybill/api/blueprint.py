@@ -6,7 +6,7 @@ from http import HTTPStatus
 from typing import Any
 
 import flask_smorest
-from flask import Request, request
+from flask import Request, g, request
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import BadRequest
 
@@ -24,6 +24,10 @@ View = Callable[..., Any]
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Any) -> Any:
+        if req.content_length is None:
+            # Werkzeug truncates a chunked body at the limit, and raises 413 only at the next read.
+            req.get_data()
+            req.stream.read(1)
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError):
@@ -55,6 +59,7 @@ def authenticate(view: View) -> View:
     @wraps(view)
     def authenticated_view(*args: Any, **kwargs: Any) -> Any:
         actor, _expires_at = authenticate_access_token(get_bearer_token())
+        g.account_id = actor.account_id
         return view(actor, *args, **kwargs)
 
     return authenticated_view

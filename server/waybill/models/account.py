@@ -41,6 +41,7 @@ class Account(UuidPrimaryKey, CreatedAt, Searchable, Base):
     status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.PENDING)
     push_token: Mapped[str | None]
     time_zone: Mapped[str] = mapped_column(default="UTC")
+    first_signed_in_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
     company: Mapped[Company | None] = relationship()

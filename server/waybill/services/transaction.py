@@ -52,6 +52,11 @@ def rollback_transaction() -> None:
     db.session.rollback()
 
 
+def release_connection() -> None:
+    """Return the connection to the pool before slow work. The operation must not have written."""
+    db.session.rollback()
+
+
 def run_in_transaction(operation: Callable[[], Result]) -> Result:
     """Run `operation` and commit, or roll back if it raises.
 

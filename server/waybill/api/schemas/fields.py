@@ -118,6 +118,21 @@ class Choice(fields.Enum[Any]):
         super().__init__(enum, by_value=fields.String, **options)
 
 
+class BoundedList(fields.List[Any]):
+    """A list whose length is checked before its items, so that a long one is refused quickly."""
+
+    def __init__(
+        self, item_field: fields.Field[Any], min_length: int, max_length: int, **options: Any
+    ) -> None:
+        self.validate_length = validate.Length(min=min_length, max=max_length)
+        super().__init__(item_field, validate=self.validate_length, **options)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self.validate_length(value)
+        return super()._deserialize(value, attr, data, **kwargs)
+
+
 class UtcDateTime(fields.AwareDateTime):
     """ISO 8601 with an offset, loaded as UTC and dumped with milliseconds and `Z`."""
 
