@@ -57,6 +57,7 @@ def upgrade():
         ),
         sa.Column("push_token", sa.Text(), nullable=True),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("first_signed_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
@@ -476,7 +477,6 @@ def upgrade():
         sa.Column("data", sa.JSON(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("mailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_notifications_account_id")
         ),
@@ -496,14 +496,6 @@ def upgrade():
         "notifications",
         ["trip_id", "at", "id"],
         unique=False,
-    )
-    op.create_index(
-        "ix_notifications_unmailed",
-        "notifications",
-        ["kind", "at"],
-        unique=False,
-        postgresql_where=sa.text("read_at IS NULL AND mailed_at IS NULL"),
-        sqlite_where=sa.text("read_at IS NULL AND mailed_at IS NULL"),
     )
     op.create_index(
         "ix_notifications_unread",
@@ -576,6 +568,34 @@ def upgrade():
         op.f("ix_trip_notes_trip_id_at_id"), "trip_notes", ["trip_id", "at", "id"], unique=False
     )
     op.create_table(
+        "booking_search_terms",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "term", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_key", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["bookings.id"],
+            name=op.f("fk_booking_search_terms_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "term", name=op.f("pk_booking_search_terms")),
+    )
+    op.create_index(
+        "ix_booking_search_terms_company",
+        "booking_search_terms",
+        ["company_id", "term", "sort_key", "booking_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_booking_search_terms_term",
+        "booking_search_terms",
+        ["term", "sort_key", "booking_id"],
+        unique=False,
+    )
+    op.create_table(
         "conversation_reads",
         sa.Column("conversation_id", sa.Text(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -592,6 +612,42 @@ def upgrade():
         sa.PrimaryKeyConstraint(
             "conversation_id", "account_id", name=op.f("pk_conversation_reads")
         ),
+    )
+    op.create_table(
+        "pending_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "approval",
+                "rejection",
+                "password_reset",
+                "unread_notice",
+                name="mailkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notification_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_pending_mails_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_pending_mails_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_mails")),
+    )
+    op.create_index(op.f("ix_pending_mails_due_at"), "pending_mails", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_pending_mails_notification_id"), "pending_mails", ["notification_id"], unique=False
     )
     op.create_table(
         "uploads",
@@ -744,7 +800,9 @@ def downgrade():
     op.drop_table("messages")
     op.drop_table("validations")
     op.drop_table("uploads")
+    op.drop_table("pending_mails")
     op.drop_table("conversation_reads")
+    op.drop_table("booking_search_terms")
     op.drop_table("trip_notes")
     op.drop_table("trip_actions")
     op.drop_table("notifications")
