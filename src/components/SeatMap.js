@@ -58,14 +58,18 @@ export function SeatMap({ mode, seatCount, bookings, selectedSeat, onSeatPress }
   }
 
   function renderSide(firstSeat) {
-    return <View style={styles.side}>{createRange(firstSeat, SEATS_PER_SIDE).map(renderSeat)}</View>;
+    return (
+      <View style={styles.side}>{createRange(firstSeat, SEATS_PER_SIDE).map(renderSeat)}</View>
+    );
   }
 
   return (
     <Card>
       <View style={styles.content}>
         <AppText variant="bodySmall" color={isFull ? 'danger' : 'textPrimary'}>
-          {isFull ? 'The bus is full' : `Room for ${pluralize(remainingCapacity, 'more passenger')}`}
+          {isFull
+            ? 'The bus is full'
+            : `Room for ${pluralize(remainingCapacity, 'more passenger')}`}
         </AppText>
         <View style={styles.legend}>
           {getLegend(bookings).map((variant) => (

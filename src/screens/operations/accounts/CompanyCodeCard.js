@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { useServices } from '../../../hooks/useServices';
+import { useSnackbar } from '../../../hooks/useSnackbar';
+
+export function CompanyCodeCard({ company }) {
+  const { sharing } = useServices();
+  const showSnackbar = useSnackbar();
+  const invitation = `Join ${company.name} on Waybill: open the app, tap Create account and enter the company code ${company.code}.`;
+
+  function copyCode() {
+    sharing.copyText(company.code).then(
+      () => showSnackbar('Company code copied'),
+      () => showSnackbar('The code could not be copied'),
+    );
+  }
+
+  function shareCode() {
+    sharing.shareText(invitation).catch(() => showSnackbar('The code could not be shared'));
+  }
+
+  return (
+    <Card>
+      <Row gap="sm">
+        <Stack fill gap={2}>
+          <AppText variant="label">Company code</AppText>
+          <AppText selectable variant="heading" color="accent" style={styles.code}>
+            {company.code}
+          </AppText>
+        </Stack>
+        <IconButton
+          variant="tile"
+          icon="copy-outline"
+          label="Copy company code"
+          onPress={copyCode}
+        />
+        <IconButton
+          variant="tile"
+          icon="share-social-outline"
+          label="Share company code"
+          onPress={shareCode}
+        />
+      </Row>
+      <AppText variant="caption">
+        Captains and operators register with this code. Waybill support then approves them.
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { letterSpacing: 1.6 },
+});

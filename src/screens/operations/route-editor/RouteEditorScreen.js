@@ -1,0 +1,101 @@
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { FormTextField } from '../../../components/FormTextField';
+import { Screen } from '../../../components/Screen';
+import { api } from '../../../store/api';
+import { sizes } from '../../../styles/tokens';
+import { requireText } from '../../../utils/formRules';
+import { ConfirmedAction } from '../editors/ConfirmedAction';
+import { EditorFooter } from '../editors/EditorFooter';
+import { MAX_NAME_LENGTH } from '../editors/formValues';
+import { LoadingScreen } from '../editors/LoadingScreen';
+import { useEditor } from '../editors/useEditor';
+import { useSaveRecord } from '../editors/useSaveRecord';
+import { StopList } from './StopList';
+import { toStopValues } from './stopRules';
+
+export default function RouteEditorScreen({ route: { params } }) {
+  const { routeId, companyId } = params ?? {};
+  const query = api.useGetRouteQuery({ routeId }, { skip: !routeId });
+  if (routeId && !query.currentData) return <LoadingScreen title="Edit route" query={query} />;
+  return <RouteForm key={routeId} route={query.currentData} companyId={companyId} />;
+}
+
+function RouteForm({ route, companyId }) {
+  const [createRoute] = api.useCreateRouteMutation();
+  const [updateRoute] = api.useUpdateRouteMutation();
+  const [deleteRoute] = api.useDeleteRouteMutation();
+  const form = useForm({
+    defaultValues: { name: route?.name ?? '', stops: route?.stops.map(toStopValues) ?? [] },
+  });
+  const { errors, dirtyFields } = form.formState;
+  const { saveRecord } = useSaveRecord(route, {
+    create: (body) => createRoute({ body: { ...body, company_id: companyId } }).unwrap(),
+    update: ({ id }, body) => updateRoute({ routeId: id, body }).unwrap(),
+  });
+  const editor = useEditor(form, async (values) => {
+    await saveRecord(values);
+    editor.close('Route saved');
+  });
+
+  async function removeRoute() {
+    await deleteRoute({ routeId: route.id }).unwrap();
+    editor.close('Route deleted');
+  }
+
+  // The list may be scrolled far from the field at fault, so the footer repeats its error.
+  const fieldError = errors.stops?.root?.message ?? errors.stops?.message ?? errors.name?.message;
+
+  return (
+    <Screen
+      title={route ? 'Edit route' : 'New route'}
+      caption={route?.name}
+      layout="fixed"
+      contentStyle={styles.content}
+      footer={
+        <EditorFooter
+          submission={editor}
+          error={fieldError}
+          label="Save route"
+          warning={
+            route &&
+            dirtyFields.stops &&
+            'Scheduled trips get these stops, and their captains are notified.'
+          }
+        />
+      }
+    >
+      <StopList
+        control={form.control}
+        header={
+          <FormTextField
+            control={form.control}
+            name="name"
+            label="Route name"
+            placeholder="From – To"
+            rules={requireText('Enter the route’s name', MAX_NAME_LENGTH)}
+            autoCapitalize="words"
+          />
+        }
+        footer={
+          route && (
+            <ConfirmedAction
+              label="Delete route"
+              icon="trash-outline"
+              confirmation={{
+                title: `Delete ${route.name}?`,
+                message: 'It can no longer be used for trips. Past trips keep their stops.',
+              }}
+              onConfirm={removeRoute}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+});

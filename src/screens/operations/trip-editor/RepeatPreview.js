@@ -1,0 +1,49 @@
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { ErrorState } from '../../../components/ErrorState';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { SkeletonList } from '../../../components/SkeletonList';
+import { Stack } from '../../../components/Stack';
+import { pluralize } from '../../../utils/text';
+import { formatDate, formatTime } from '../../../utils/time';
+import { describeOverlap } from './useOverlapCheck';
+
+function PreviewRow({ item }) {
+  return (
+    <Stack gap="xs" role="listitem">
+      <Row wrap gap="sm" justify="space-between">
+        <AppText>{formatDate(item.depart_at)}</AppText>
+        <AppText variant="bodySmall" color="textSecondary" isTabular>
+          {formatTime(item.depart_at)} – {formatTime(item.arrive_at)}
+        </AppText>
+      </Row>
+      {item.overlaps.map((overlap) => (
+        <Row key={overlap.resource + overlap.trip_id} wrap gap="sm">
+          <Pill label="Overlap" tone="accent" icon="warning" />
+          <AppText variant="caption">{describeOverlap(overlap)}</AppText>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+/** The trips that a repeat would create. `preview` is the result of useRepeatPreview. */
+export function RepeatPreview({ preview }) {
+  const { items, isLoading, error, reload } = preview;
+  if (error) return <ErrorState error={error} onRetry={reload} />;
+  if (isLoading) return <SkeletonList count={1} />;
+  if (items.length === 0) return null;
+
+  return (
+    <Card>
+      <SectionLabel label="Preview" detail={pluralize(items.length, 'new trip')} />
+      <Stack role="list">
+        {items.map((item) => (
+          <PreviewRow key={item.depart_at} item={item} />
+        ))}
+      </Stack>
+    </Card>
+  );
+}
