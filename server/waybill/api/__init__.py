@@ -17,6 +17,9 @@ BLUEPRINT_MODULES: tuple[str, ...] = (
     "accounts",
     "buses",
     "routes",
+    "trips",
+    "bookings",
+    "validations",
 )
 
 

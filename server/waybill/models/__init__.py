@@ -3,6 +3,7 @@
 from waybill.models.account import Account, Company
 from waybill.models.base import Base, db
 from waybill.models.booking import Booking
+from waybill.models.booking_search_term import BookingSearchTerm
 from waybill.models.bus import Bus
 from waybill.models.conversation import Conversation, ConversationRead, Message, Upload
 from waybill.models.credential import ApiKey, PasswordResetCode, RefreshToken
@@ -13,6 +14,7 @@ from waybill.models.enums import (
     BookingState,
     ConflictReason,
     ConversationKind,
+    MailKind,
     NoteCategory,
     NotificationKind,
     Role,
@@ -20,7 +22,7 @@ from waybill.models.enums import (
     TripStatus,
     ValidationResult,
 )
-from waybill.models.notification import Notification
+from waybill.models.notification import Notification, PendingMail
 from waybill.models.route import Route, Stop
 from waybill.models.trip import FormerCaptain, Trip, TripAction, TripNote
 from waybill.models.validation import Validation
@@ -33,6 +35,7 @@ __all__ = [
     "ApiKey",
     "Base",
     "Booking",
+    "BookingSearchTerm",
     "BookingState",
     "Bus",
     "Company",
@@ -41,11 +44,13 @@ __all__ = [
     "ConversationKind",
     "ConversationRead",
     "FormerCaptain",
+    "MailKind",
     "Message",
     "NoteCategory",
     "Notification",
     "NotificationKind",
     "PasswordResetCode",
+    "PendingMail",
     "RefreshToken",
     "Role",
     "Route",

@@ -1,0 +1,1 @@
+"""Ticket scans: recording them, their conflicts, corrections and history."""

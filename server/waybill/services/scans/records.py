@@ -1,0 +1,129 @@
+"""The rows of the scan path and its prebuilt statements, which bypass the ORM for speed."""
+
+from collections.abc import Collection
+from dataclasses import dataclass, fields
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Update, bindparam, insert, select, update
+
+from waybill.models import Base, BookingState, ConflictReason, ValidationResult, db
+
+TripRecord = Row[Any]
+
+
+@dataclass
+class BookingRecord:
+    id: UUID
+    booking_code: str
+    trip_id: UUID
+    passenger_name: str
+    passenger_phone: str | None
+    external_reference: str | None
+    seat: int
+    board_stop_id: UUID
+    alight_stop_id: UUID
+    ticket_count: int
+    state: BookingState
+    validated_at: datetime | None
+    validated_by: UUID | None
+    validation_id: UUID | None
+    trip_depart_at: datetime
+
+
+@dataclass
+class ValidationRecord:
+    id: UUID
+    trip_id: UUID
+    scanned_value: str
+    booking_id: UUID | None
+    result: ValidationResult
+    at: datetime
+    by: UUID
+    device_at: datetime | None
+    first_scanned_at: datetime | None
+    is_offline: bool = False
+    device_result: ValidationResult | None = None
+    conflict_reason: ConflictReason | None = None
+    undone_at: datetime | None = None
+
+
+_trips = Base.metadata.tables["trips"]
+_bookings = Base.metadata.tables["bookings"]
+_validations = Base.metadata.tables["validations"]
+_booking_columns = {**_bookings.c, "trip_depart_at": _trips.c.depart_at}
+
+BOARDING_COLUMNS = ("state", "validated_at", "validated_by", "validation_id")
+OFFLINE_COLUMNS = (
+    "is_offline",
+    "device_result",
+    "device_at",
+    "conflict_reason",
+    "undone_at",
+)
+
+# The lock of `trip_lock`, returning only what a scan needs.
+LOCK_TRIP = (
+    update(_trips)
+    .where(_trips.c.id == bindparam("trip_id"))
+    .values(revision=_trips.c.revision + 1)
+    .returning(
+        *_trips.c["id", "company_id", "route_id", "captain_id", "revision"],
+        *_trips.c["depart_at", "earliest_depart_at", "status", "status_changed_at"],
+    )
+)
+SELECT_VALIDATIONS = select(
+    *(_validations.c[field.name] for field in fields(ValidationRecord))
+).where(_validations.c.id.in_(bindparam("ids", expanding=True)))
+SELECT_BOOKINGS = (
+    select(*(_booking_columns[field.name] for field in fields(BookingRecord)))
+    .join_from(_bookings, _trips)
+    .where(
+        _bookings.c.booking_code.in_(bindparam("codes", expanding=True)),
+        _trips.c.company_id == bindparam("company_id"),
+    )
+)
+INSERT_VALIDATION = insert(_validations)
+UPDATE_VALIDATION = update(_validations).where(_validations.c.id == bindparam("row_id"))
+UPDATE_BOOKING = update(_bookings).where(_bookings.c.id == bindparam("row_id"))
+
+
+def lock_trip_record(trip_id: UUID) -> TripRecord | None:
+    return db.session.connection().execute(LOCK_TRIP, {"trip_id": trip_id}).first()
+
+
+def load_validations(ids: list[UUID]) -> dict[UUID, ValidationRecord]:
+    rows = db.session.connection().execute(SELECT_VALIDATIONS, {"ids": ids})
+    return {row.id: ValidationRecord(*row) for row in rows}
+
+
+def load_bookings(company_id: UUID, codes: list[str]) -> dict[str, BookingRecord]:
+    """Return the company's bookings that have one of `codes`, by code."""
+    if not codes:
+        return {}
+    parameters = {"company_id": company_id, "codes": codes}
+    rows = db.session.connection().execute(SELECT_BOOKINGS, parameters)
+    return {row.booking_code: BookingRecord(*row) for row in rows}
+
+
+def insert_validations(validations: Collection[ValidationRecord]) -> None:
+    if validations:
+        db.session.connection().execute(INSERT_VALIDATION, [vars(item) for item in validations])
+
+
+def update_validations(validations: Collection[ValidationRecord]) -> None:
+    _update_rows(UPDATE_VALIDATION, validations, OFFLINE_COLUMNS)
+
+
+def update_bookings(bookings: Collection[BookingRecord]) -> None:
+    _update_rows(UPDATE_BOOKING, bookings, BOARDING_COLUMNS)
+
+
+def _update_rows(statement: Update, records: Collection[Any], columns: Collection[str]) -> None:
+    rows = [
+        {"row_id": record.id, **{name: getattr(record, name) for name in columns}}
+        for record in records
+    ]
+    if rows:
+        db.session.connection().execute(statement, rows)
