@@ -7,9 +7,18 @@ import { Icon } from './Icon';
 import { Stack } from './Stack';
 
 /** `isCompact` fits it inside a card. */
-export function EmptyState({ icon, title, message, actionLabel, onAction, isCompact, children }) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isCompact,
+  style,
+  children,
+}) {
   return (
-    <Stack gap="sm" align="center" style={[styles.container, !isCompact && styles.spacious]}>
+    <Stack gap="sm" align="center" style={[styles.container, !isCompact && styles.spacious, style]}>
       <Icon name={icon} size={isCompact ? 36 : 52} color="textMuted" />
       <AppText variant={isCompact ? 'caption' : 'body'} align="center">
         {title}

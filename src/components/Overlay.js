@@ -1,4 +1,4 @@
-import { use, useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { OverlayCountContext } from './OverlayHost';
  */
 export function Overlay({ label, role = 'dialog', onDismiss, children }) {
   const setOverlayCount = use(OverlayCountContext);
+  const dismiss = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -20,14 +21,15 @@ export function Overlay({ label, role = 'dialog', onDismiss, children }) {
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
 
+  // Subscribes once: the newest listener is asked first, and that must be the topmost overlay.
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      dismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Portal>

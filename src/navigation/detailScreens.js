@@ -1,8 +1,8 @@
 import { boardingScreens } from '../screens/boarding';
 import { messagesScreens } from '../screens/messages';
 import { operationsScreens } from '../screens/operations';
-import { apiKeyScreens } from '../screens/operations/api-keys';
-import { importScreens } from '../screens/operations/imports';
+import { apiKeysScreens } from '../screens/operations/api-keys';
+import { importsScreens } from '../screens/operations/imports';
 import { profileScreens } from '../screens/profile';
 import { tripsScreens } from '../screens/trips';
 
@@ -15,8 +15,8 @@ const commonScreens = {
 const staffScreens = {
   ...commonScreens,
   ...operationsScreens,
-  ...importScreens,
-  ...apiKeyScreens,
+  ...importsScreens,
+  ...apiKeysScreens,
 };
 
 /** Returns [name, component] for every screen that the role can open from its tabs. */
