@@ -4,6 +4,7 @@ import pytest
 from hypothesis import HealthCheck, settings
 
 from tests.support.client import ApiClient
+from tests.support.cluster import run_cluster
 from tests.support.database import create_temporary_database, delete_all_rows, record_statements
 from tests.support.factories import create_account, create_company, create_trip
 from tests.support.gateways import clear_recordings, create_recording_gateways
@@ -44,6 +45,13 @@ def shared_app(server_settings, tmp_path_factory):
     return app
 
 
+@pytest.fixture(scope="session")
+def cluster(shared_app, server_settings):
+    """Two server processes on the test database. They start when a test first needs them."""
+    with run_cluster(server_settings) as running_cluster:
+        yield running_cluster
+
+
 @pytest.fixture
 def app(shared_app):
     """The application with an active context and an empty database."""
@@ -53,6 +61,19 @@ def app(shared_app):
         delete_all_rows(db.engine)
     clear_recordings(shared_app.extensions["gateways"])
     limiter.reset()
+
+
+@pytest.fixture
+def create_other_app(server_settings, tmp_path):
+    """Return a function that builds a second application, with some settings replaced."""
+
+    def create_app_with_settings(**settings):
+        config = load_config({**server_settings, **settings})
+        app = create_app(config, create_recording_gateways(tmp_path))
+        app.test_client_class = ApiClient
+        return app
+
+    return create_app_with_settings
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from waybill.api import register_api
 from waybill.api.rate_limits import limiter
 from waybill.api.request_log import init_request_log
+from waybill.api.sockets import init_sockets
 from waybill.cli import create_agent_command
 from waybill.gateways import Gateways
 from waybill.models import db
@@ -27,6 +28,7 @@ def create_app(config: Mapping[str, Any], gateways: Gateways) -> Flask:
     init_request_log(app)
     limiter.init_app(app)
     register_api(app)
+    init_sockets(app, gateways)
     app.cli.add_command(create_agent_command)
 
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:

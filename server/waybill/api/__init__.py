@@ -11,6 +11,11 @@ from waybill.api.schemas.common import ErrorSchema
 
 BLUEPRINT_MODULES: tuple[str, ...] = (
     "health",
+    "password_reset",
+    "notes",
+    "uploads",
+    "notifications",
+    "conversations",
     "auth",
     "me",
     "companies",

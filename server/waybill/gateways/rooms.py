@@ -21,3 +21,7 @@ def get_support_room(account_id: UUID) -> str:
 def get_trip_room(trip_id: UUID) -> str:
     """Return the room name, which is also the id of the trip's conversation."""
     return f"trip_{trip_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session_{session_id}"

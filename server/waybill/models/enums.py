@@ -75,3 +75,10 @@ class NotificationKind(StrEnum):
 class ConversationKind(StrEnum):
     TRIP = auto()
     SUPPORT = auto()
+
+
+class MailKind(StrEnum):
+    APPROVAL = auto()
+    REJECTION = auto()
+    PASSWORD_RESET = auto()
+    UNREAD_NOTICE = auto()
