@@ -115,10 +115,8 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
     'android/',
-    'build/',
+    '**/build/',
     'dist/',
-    'dev/android/',
-    'dev/ios/',
     'ios/',
     'server/',
     'src/services/generated/',
@@ -154,7 +152,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL_RULE] },
   },
   {
-    files: ['**/*.config.js', '**/*.mjs', 'test/**'],
+    files: ['**/*.config.js', 'dev/launcher.js', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
   {

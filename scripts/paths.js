@@ -10,6 +10,9 @@ const PYTHON = path.join(
   process.platform === 'win32' ? 'Scripts/python.exe' : 'bin/python',
 );
 
+/** Makes both `dev.server` and `waybill` importable. */
+const PYTHON_PATH = [ROOT_DIRECTORY, SERVER_DIRECTORY].join(path.delimiter);
+
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
-module.exports = { EXPO_CLI, PYTHON, ROOT_DIRECTORY, SERVER_DIRECTORY };
+module.exports = { EXPO_CLI, PYTHON, PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY };

@@ -5,7 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { PYTHON, ROOT_DIRECTORY } from '../../scripts/paths';
+import { PYTHON, PYTHON_PATH, ROOT_DIRECTORY } from '../../scripts/paths';
 import { findFreePort, LOOPBACK_HOST, startHttpProcess } from './processes';
 
 const SERVER_SCRIPT = path.join(ROOT_DIRECTORY, 'test', 'server.py');
@@ -22,7 +22,7 @@ export async function startTestServer() {
   await fs.writeFile(mailFile, '');
   const env = {
     ...process.env,
-    PYTHONPATH: ROOT_DIRECTORY,
+    PYTHONPATH: PYTHON_PATH,
     API_PORT: String(port),
     TEST_DATABASE_NAME: `waybill_e2e_${randomUUID().replaceAll('-', '')}`,
     TEST_MAIL_FILE: mailFile,

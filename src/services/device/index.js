@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { API_URL } from '../../config';
 import { appState } from './appState';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
@@ -17,17 +16,13 @@ import { createSplashScreen } from './splashScreen';
 import { createSystemNotifications } from './systemNotifications';
 
 /** Builds everything that the app takes from the phone. Call it once, before the first render. */
-export function createDeviceServices(apiUrl = API_URL) {
-  if (!apiUrl) {
-    throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
-  }
-  const baseUrl = apiUrl.replace(/\/+$/, '');
+export function createDeviceServices(apiUrl) {
   return {
-    apiUrl: baseUrl,
+    apiUrl,
     fetch: (input, init) => fetch(input, init),
     storage: AsyncStorage,
     secureStorage,
-    network: createNetwork(baseUrl),
+    network: createNetwork(apiUrl),
     appState,
     random,
     locale,

@@ -12,10 +12,14 @@ async function launchPicker(source) {
   if (source === 'library') return ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
 
   const permission = await ImagePicker.requestCameraPermissionsAsync();
-  if (!permission.granted) {
-    throw new DeviceError('permission_denied', 'The camera permission is not granted.');
+  if (!permission.granted) throw new DeviceError('permission_denied', 'Camera access is denied.');
+  try {
+    return await ImagePicker.launchCameraAsync(PICKER_OPTIONS);
+  } catch (error) {
+    // Android 9 and older also ask for storage access at this point.
+    if (error.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+    throw new DeviceError('permission_denied', 'Storage access is denied.');
   }
-  return ImagePicker.launchCameraAsync(PICKER_OPTIONS);
 }
 
 /** Always re-encodes, because the server cannot read the HEIC files that iPhones produce. */

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -23,3 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+// The date picker's Android dialogs are native modules that the preset does not know.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
+}

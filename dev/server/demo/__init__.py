@@ -1,0 +1,1 @@
+"""Invented companies, people and trips, timed relative to the moment of seeding."""
