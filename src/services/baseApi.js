@@ -11,6 +11,8 @@ export function toQueryResult(promise) {
 /** The API without endpoints; the generated ones are injected into it. */
 export const baseApi = createApi({
   baseQuery: (request, { extra }) => toQueryResult(extra.sessions.send(request)),
+  // The default waits for every running request, so one that hangs would stop live updates.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

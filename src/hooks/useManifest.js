@@ -1,0 +1,25 @@
+import { useSelector } from 'react-redux';
+
+import { api } from '../store/api';
+import { selectIsStaff } from '../store/session/sessionSlice';
+import { getCacheTime } from '../store/trips/offlineCache';
+import { selectManifest } from '../store/trips/tripSelectors';
+import { selectQueryError, useLoadState } from './useLoadState';
+
+const NO_BOOKINGS = [];
+
+/**
+ * A trip and its bookings: cached, live, and with the unsynced actions applied. `savedAt` is the
+ * time of the copy that is ready for offline use, or null.
+ */
+export function useManifest(tripId) {
+  const query = api.useSyncManifestQuery(tripId, { selectFromResult: selectQueryError });
+  const manifest = useSelector((state) => selectManifest(state, tripId));
+  const isStaff = useSelector(selectIsStaff);
+  return {
+    trip: manifest?.trip,
+    bookings: manifest?.bookings ?? NO_BOOKINGS,
+    savedAt: isStaff ? null : getCacheTime(manifest),
+    ...useLoadState({ ...query, hasData: Boolean(manifest) }),
+  };
+}

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { api } from '../store/api';
+import { getCacheTime } from '../store/trips/offlineCache';
+import { selectStoredManifests, selectTripList } from '../store/trips/tripsSlice';
+import { selectQueryError, useLoadState } from './useLoadState';
+import { useTripOverlay } from './useTripOverlay';
+
+const NO_TRIPS = [];
+
+/** A captain's trips. `saved_at` is the time of the manifest that is ready for offline use. */
+export function useMyTrips() {
+  const query = api.useSyncMyTripsQuery(undefined, { selectFromResult: selectQueryError });
+  const list = useSelector(selectTripList);
+  const manifests = useSelector(selectStoredManifests);
+  const overlaidTrips = useTripOverlay(list ?? NO_TRIPS);
+  const trips = useMemo(
+    () => overlaidTrips.map((trip) => ({ ...trip, saved_at: getCacheTime(manifests[trip.id]) })),
+    [overlaidTrips, manifests],
+  );
+  return { trips, ...useLoadState({ ...query, hasData: list !== null }) };
+}

@@ -1,0 +1,8 @@
+const FIRST_DELAY_MS = 1_000;
+const MAX_DELAY_MS = 30_000;
+
+/** Returns the delay after `failureCount` consecutive failures: exponential, with jitter. */
+export function getBackoffDelay(failureCount) {
+  const delay = Math.min(FIRST_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+  return delay * (0.5 + Math.random() / 2);
+}
