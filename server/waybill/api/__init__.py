@@ -7,6 +7,7 @@ from flask_smorest import Api
 
 from waybill.api.blueprint import SECURITY_SCHEMES
 from waybill.api.errors import register_error_handlers
+from waybill.api.multipart_plugin import MultipartFormPlugin
 from waybill.api.schemas.common import ErrorSchema
 
 BLUEPRINT_MODULES: tuple[str, ...] = (
@@ -25,6 +26,9 @@ BLUEPRINT_MODULES: tuple[str, ...] = (
     "trips",
     "bookings",
     "validations",
+    "imports",
+    "api_keys",
+    "marketplace",
 )
 
 
@@ -34,7 +38,7 @@ class WaybillApi(Api):
 
 def register_api(app: Flask) -> Api:
     api = WaybillApi(
-        app, spec_kwargs={"title": "Waybill API", "version": "1.0.0", "openapi_version": "3.0.3"}
+        app, spec_kwargs={"title": "Waybill API", "version": "1.0.0", "openapi_version": "3.0.3", "extra_plugins": [MultipartFormPlugin()],}
     )
     for name, scheme in SECURITY_SCHEMES.items():
         api.spec.components.security_scheme(name, scheme)

@@ -1,0 +1,46 @@
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { formatDate, formatTimeOrDateTime } from '../../../utils/time';
+
+function formatUsage({ revoked_at, last_used_at }, now) {
+  if (revoked_at) return `Revoked ${formatTimeOrDateTime(revoked_at, now)}`;
+  return last_used_at ? `Last used ${formatTimeOrDateTime(last_used_at, now)}` : 'Not used yet';
+}
+
+export function ApiKeyCard({ apiKey, now, onRevoke }) {
+  const isActive = apiKey.revoked_at === null;
+  const tone = isActive ? 'success' : 'neutral';
+  return (
+    <Card>
+      <Row>
+        <IconTile icon="key-outline" tone={isActive ? 'accent' : 'neutral'} />
+        <Stack fill gap={2}>
+          <AppText color={isActive ? 'textPrimary' : 'textSecondary'}>{apiKey.name}</AppText>
+          <AppText variant="caption">{`${apiKey.key_prefix}…`}</AppText>
+        </Stack>
+        <Pill label={isActive ? 'Active' : 'Revoked'} tone={tone} />
+      </Row>
+      <Row>
+        <Stack fill gap={2}>
+          <AppText variant="bodySmall">{formatUsage(apiKey, now)}</AppText>
+          <AppText variant="caption">
+            {`Created ${formatDate(apiKey.created_at)} by ${apiKey.created_by_name}`}
+          </AppText>
+        </Stack>
+        {isActive && (
+          <Button
+            variant="dangerText"
+            label="Revoke"
+            aria-label={`Revoke ${apiKey.name}`}
+            onPress={onRevoke}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import ApiKeysScreen from './ApiKeysScreen';
+
+export const apiKeysScreens = { ApiKeys: ApiKeysScreen };

@@ -1,0 +1,49 @@
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { SkeletonList } from '../../../components/SkeletonList';
+import { getFileErrorMessage } from './importMessages';
+import { ReadingSettings } from './ReadingSettings';
+import { SourcePicker } from './SourcePicker';
+
+const FORMAT_LABELS = { csv: 'CSV file', xlsx: 'Excel workbook', gtfs: 'GTFS feed' };
+const FILE_FAULT_STATUSES = [413, 422];
+
+function isRetryable(error) {
+  return error.status !== undefined && !FILE_FAULT_STATUSES.includes(error.status);
+}
+
+/** The part that both importers share: the file, the choices on how to read it, and its error. */
+export function ImportFilePanel({ importFile, fieldNames }) {
+  const { file, preview, error, isLoading, chooseFile, changeChoices, reload } = importFile;
+  return (
+    <>
+      {file && (
+        <ListRow
+          icon="document-text-outline"
+          title={file.name}
+          caption={isLoading ? 'Reading…' : FORMAT_LABELS[preview?.format]}
+          trailing={
+            <Button variant="text" label="Change" aria-label="Change file" onPress={chooseFile} />
+          }
+        />
+      )}
+      {preview && (
+        <>
+          <SourcePicker importFile={importFile} />
+          <ReadingSettings preview={preview} fieldNames={fieldNames} onChange={changeChoices} />
+        </>
+      )}
+      {error && (
+        <Notice
+          tone="danger"
+          title="Could not read the file"
+          message={getFileErrorMessage(error)}
+          actionLabel={isRetryable(error) ? 'Retry' : undefined}
+          onAction={reload}
+        />
+      )}
+      {isLoading && <SkeletonList shape="row" count={4} />}
+    </>
+  );
+}

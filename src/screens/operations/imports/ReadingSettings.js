@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { joinDetails } from '../../../utils/text';
+import { describeUnusedColumns, getReadingSettings, getSelectedLabel } from './readingOptions';
+import { SettingPicker } from './SettingPicker';
+
+/** Shows how the file was read and lets the user change it. It opens when a column is missing. */
+export function ReadingSettings({ preview, fieldNames, onChange }) {
+  const isColumnMissing = preview.missing_columns.length > 0;
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isColumnMissing && !isExpanded) setIsExpanded(true);
+
+  const { columnSettings, fileSettings } = getReadingSettings(preview, fieldNames);
+  if (fileSettings.length === 0) return null;
+
+  const isEncodingUncertain = preview.encoding?.startsWith('utf') === false;
+  const renderPicker = (setting, style) => (
+    <SettingPicker
+      key={setting.name}
+      setting={setting}
+      onSelect={(value) => onChange({ [setting.name]: value })}
+      style={style}
+    />
+  );
+
+  return (
+    <>
+      {isColumnMissing ? (
+        <Notice
+          title="Choose the columns"
+          message="Some of this file’s headers are new to Waybill. Say which column holds what."
+        />
+      ) : (
+        <ListRow
+          icon="options-outline"
+          tone="neutral"
+          title={columnSettings.length > 0 ? 'Columns and format' : 'Text encoding'}
+          caption={joinDetails(
+            ...fileSettings.map(getSelectedLabel),
+            describeUnusedColumns(preview),
+          )}
+          trailing={
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
+          }
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {isEncodingUncertain && !isExpanded && (
+        <Notice
+          title="Check the names"
+          message="This file does not say which alphabet it uses. If letters look wrong, change the text encoding."
+        />
+      )}
+      {isExpanded && (
+        <Row wrap gap="sm" align="flex-start">
+          {columnSettings.map((setting) => renderPicker(setting, styles.halfWidth))}
+          {fileSettings.map((setting) => renderPicker(setting, styles.fullWidth))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  fullWidth: { width: '100%' },
+});

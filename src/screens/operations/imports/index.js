@@ -1,0 +1,3 @@
+import BookingImportScreen from './BookingImportScreen';
+
+export const importsScreens = { BookingImport: BookingImportScreen };
