@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 from hypothesis import HealthCheck, settings
 
-from tests.support.client import ApiClient
+from tests.support.client import ApiClient, create_bearer_client
 from tests.support.cluster import run_cluster
 from tests.support.database import create_temporary_database, delete_all_rows, record_statements
 from tests.support.factories import create_account, create_company, create_trip
@@ -92,10 +92,10 @@ def create_client(app):
     """Return a function that signs an account in. Its client exposes the tokens as `session`."""
 
     def create_signed_in_client(account):
-        client = app.test_client()
-        client.session = create_session(account)
+        session = create_session(account)
         db.session.commit()
-        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {client.session.access_token}"
+        client = create_bearer_client(app, session.access_token)
+        client.session = session
         return client
 
     return create_signed_in_client

@@ -136,10 +136,14 @@ def test_stop_cannot_be_kept_twice(edit_stops):
     assert list(edit_stops("Central", "Central").json["errors"]) == ["stops.1.id"]
 
 
-def test_stop_of_another_route_is_refused(operator_client, company):
-    route, other_route = create_route(company), create_route(company)
+@pytest.mark.parametrize(
+    ("owner", "expected_error"),
+    [("company", (422, "stop_not_on_route")), ("other_company", (404, "not_found"))],
+)
+def test_stop_of_another_route_is_refused(operator_client, company, request, owner, expected_error):
+    route, other_route = create_route(company), create_route(request.getfixturevalue(owner))
     stops = [{"id": stop.id, "name": stop.name, "offset_min": 0} for stop in other_route.stops]
 
     response = operator_client.patch(f"/routes/{route.id}", json={"stops": stops})
 
-    assert get_error(response) == (422, "stop_not_on_route")
+    assert get_error(response) == expected_error

@@ -18,6 +18,12 @@ class ApiClient(FlaskClient):
             return super().open(*args, **kwargs)
 
 
+def create_bearer_client(app, token):
+    client = app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+    return client
+
+
 def run_concurrently(*functions):
     """Call every function on its own thread at the same moment and return their results."""
     barrier = Barrier(len(functions))

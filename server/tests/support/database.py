@@ -37,6 +37,14 @@ def delete_all_rows(engine):
             connection.execute(table.delete())
 
 
+def read_all_rows(engine):
+    with engine.connect() as connection:
+        return {
+            table.name: connection.execute(table.select().order_by(*table.primary_key)).all()
+            for table in Base.metadata.sorted_tables
+        }
+
+
 @contextmanager
 def record_statements(engine):
     """Yield a list that collects the SQL of every statement that `engine` executes."""

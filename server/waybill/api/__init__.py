@@ -38,7 +38,13 @@ class WaybillApi(Api):
 
 def register_api(app: Flask) -> Api:
     api = WaybillApi(
-        app, spec_kwargs={"title": "Waybill API", "version": "1.0.0", "openapi_version": "3.0.3", "extra_plugins": [MultipartFormPlugin()],}
+        app,
+        spec_kwargs={
+            "title": "Waybill API",
+            "version": "1.0.0",
+            "openapi_version": "3.0.3",
+            "extra_plugins": [MultipartFormPlugin()],
+        },
     )
     for name, scheme in SECURITY_SCHEMES.items():
         api.spec.components.security_scheme(name, scheme)

@@ -13,6 +13,8 @@ from sqlalchemy.types import TypeDecorator
 
 from waybill.clock import get_current_time
 
+MAX_NAME_LENGTH = 100
+
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
     "fk": "fk_%(table_name)s_%(column_0_name)s",

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select, true
 
-from waybill.models import Account, ApiKey, Booking, Bus, Company, Role, Route, Trip, db
+from waybill.models import Account, ApiKey, Booking, Bus, Company, Role, Route, Stop, Trip, db
 from waybill.services.errors import ForbiddenError, NotFoundError, RuleError
 
 STAFF_ROLES = (Role.OPERATOR, Role.AGENT)
@@ -100,6 +100,12 @@ def find_replayed_row(
     if row is not None and not can_access_company(actor, row.company_id):
         raise NotFoundError(f"{model.__name__} {row_id} not found", field="id")
     return row
+
+
+def require_company_stop(company_id: UUID, stop_id: UUID, field: str) -> None:
+    stop = select(Stop.id).join(Route).where(Stop.id == stop_id, Route.company_id == company_id)
+    if db.session.scalar(stop) is None:
+        raise NotFoundError(f"Stop {stop_id} not found", field=field)
 
 
 def resolve_company_id(actor: Actor, company_id: UUID | None) -> UUID:

@@ -9,6 +9,7 @@ from sqlalchemy import case, exists, literal, select, update
 
 from waybill.clock import get_current_time
 from waybill.models import Booking, BookingState, Route, Stop, Trip, TripStatus, db
+from waybill.services.access import require_company_stop
 from waybill.services.errors import RuleError
 from waybill.services.trip_notifications import notify_schedule_change
 
@@ -44,7 +45,7 @@ def replace_stops(
     current_stops = {stop.id: stop for stop in route.stops}
     previous_names = [stop.name for stop in route.stops]
     _check_offsets(stops)
-    _check_stop_ids(stops, current_stops)
+    _check_stop_ids(route, stops)
     _check_bookings(stops, scheduled_trips)
 
     # Stops keep their ids unless a departed or cancelled trip still needs the rows.
@@ -79,13 +80,15 @@ def _check_offsets(stops: Sequence[StopInput]) -> None:
             )
 
 
-def _check_stop_ids(stops: Sequence[StopInput], current_stops: Mapping[UUID, Stop]) -> None:
+def _check_stop_ids(route: Route, stops: Sequence[StopInput]) -> None:
+    current_ids = {stop.id for stop in route.stops}
     seen_ids = set()
     for index, stop in enumerate(stops):
         if stop.id is None:
             continue
         field = f"stops.{index}.id"
-        if stop.id not in current_stops:
+        if stop.id not in current_ids:
+            require_company_stop(route.company_id, stop.id, field)
             raise RuleError("stop_not_on_route", f"Stop {stop.id} is not on the route", field)
         if stop.id in seen_ids:
             raise RuleError("invalid_input", f"Stop {stop.id} occurs twice", field)

@@ -9,9 +9,9 @@ from zoneinfo import available_timezones
 from marshmallow import ValidationError, fields, validate
 
 from waybill.clock import format_time
+from waybill.models.base import MAX_NAME_LENGTH
 from waybill.services.pagination import MAX_INTEGER
 
-MAX_NAME_LENGTH = 100
 MAX_EMAIL_LENGTH = 254
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
