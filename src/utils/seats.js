@@ -1,16 +1,12 @@
-function getActiveBookings(bookings) {
-  return bookings.filter((booking) => booking.state !== 'cancelled');
-}
+import { countTickets } from './ticketCounts';
 
 /** Returns a Map from seat number to the booking that holds it. */
 export function indexBookingsBySeat(bookings) {
-  return new Map(getActiveBookings(bookings).map((booking) => [booking.seat, booking]));
+  const activeBookings = bookings.filter((booking) => booking.state !== 'cancelled');
+  return new Map(activeBookings.map((booking) => [booking.seat, booking]));
 }
 
 /** A booking holds one seat number, but each of its tickets counts against `seatCount`. */
 export function getRemainingCapacity(seatCount, bookings) {
-  return getActiveBookings(bookings).reduce(
-    (capacity, booking) => capacity - booking.ticket_count,
-    seatCount,
-  );
+  return seatCount - countTickets(bookings).booked;
 }

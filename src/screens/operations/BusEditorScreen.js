@@ -34,12 +34,12 @@ function BusForm({ bus, companyId }) {
   });
   const editor = useEditor(form, async (values) => {
     await saveRecord({ ...values, seats: Number(values.seats) });
-    editor.close('Bus saved');
+    return { message: 'Bus saved' };
   });
 
   async function removeBus() {
     await deleteBus({ busId: bus.id }).unwrap();
-    editor.close('Bus deleted');
+    editor.close({ message: 'Bus deleted' });
   }
 
   return (

@@ -3,14 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/support/jest/fakeApi';
 import {
   fillField,
-  getButton,
-  goOffline,
-  press,
   renderAsAgent,
   renderAsOperator,
   waitForBodies,
 } from '../../../test/support/jest/operationsForms';
 import { buildBus } from '../../../test/support/jest/records';
+import { getButton, goOffline, pressButton } from '../../../test/support/jest/steps';
 import BusEditorScreen from './BusEditorScreen';
 
 const bus = buildBus();
@@ -53,7 +51,7 @@ test('creates the bus in the company that an agent picked', async () => {
     routes: { 'POST /buses': echoBus },
   });
   await fillBus();
-  await press('Save bus');
+  await pressButton('Save bus');
 
   const [body] = await waitForBodies(fakeApi, 'POST /buses');
   expect(body.company_id).toBe('company-2');
@@ -62,7 +60,7 @@ test('creates the bus in the company that an agent picked', async () => {
 test.each(['0', '91', '4.5', 'many', ''])('refuses %j as a seat count', async (seats) => {
   const { fakeApi } = await renderNewBus();
   await fillBus(seats);
-  await press('Save bus');
+  await pressButton('Save bus');
 
   expect(await screen.findByText('Enter a whole number from 1 to 90')).toBeOnTheScreen();
   expect(fakeApi.getRequests('POST /buses')).toEqual([]);
@@ -71,7 +69,7 @@ test.each(['0', '91', '4.5', 'many', ''])('refuses %j as a seat count', async (s
 test('shows a server error on its field and keeps the input', async () => {
   await renderNewBus(createErrorResponse(422, 'plate_taken', { errors: { plate: ['Taken.'] } }));
   await fillBus();
-  await press('Save bus');
+  await pressButton('Save bus');
 
   expect(await screen.findByText(/already.*plate|plate.*already/i)).toBeOnTheScreen();
   expect(screen.getByLabelText('Model')).toHaveDisplayValue('Volvo 9600');
@@ -80,13 +78,13 @@ test('shows a server error on its field and keeps the input', async () => {
 test('applies an edit made after a create whose answer was lost', async () => {
   const { fakeApi } = await renderNewBus(createErrorResponse(504, 'internal_error'));
   await fillBus('40');
-  await press('Save bus');
+  await pressButton('Save bus');
   const [firstBody] = await waitForBodies(fakeApi, 'POST /buses');
 
   fakeApi.setRoute('POST /buses', buildBus(firstBody));
   fakeApi.setRoute('PATCH /buses/:busId', echoBus);
   await fillField('Seats', '45');
-  await press('Save bus');
+  await pressButton('Save bus');
 
   const [update] = await waitForBodies(fakeApi, `PATCH /buses/${firstBody.id}`);
   expect(update.seats).toBe(45);
@@ -94,7 +92,7 @@ test('applies an edit made after a create whose answer was lost', async () => {
 });
 
 test('stays editable offline, with Save disabled and the reason', async () => {
-  await goOffline(await renderNewBus());
+  goOffline(await renderNewBus());
   await fillBus();
 
   expect(await screen.findByText('You are offline. Reconnect to save.')).toBeOnTheScreen();
@@ -109,7 +107,7 @@ test('offers Retry when the bus does not load', async () => {
   await screen.findByText('Could not load this');
 
   fakeApi.setRoute('GET /buses/:busId', bus);
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('Plate')).toHaveDisplayValue(bus.plate);
 });
@@ -118,8 +116,8 @@ test('says why a bus in use cannot be deleted', async () => {
   const { getCurrentRoute } = await renderSavedBus({
     'DELETE /buses/:busId': createErrorResponse(422, 'bus_in_use', { details: { trip_count: 2 } }),
   });
-  await press('Delete bus');
-  await press('Delete bus');
+  await pressButton('Delete bus');
+  await pressButton('Delete bus');
 
   expect(await screen.findByText(/2 .*trips/)).toBeOnTheScreen();
   expect(getCurrentRoute().name).not.toBe('Previous');

@@ -5,7 +5,7 @@ import { createErrorResponse } from '../../../test/support/jest/fakeApi';
 import {
   fillField,
   pickOption,
-  press,
+  pressControl,
   renderAsAgent,
   renderAsOperator,
 } from '../../../test/support/jest/operationsForms';
@@ -18,6 +18,7 @@ import {
   buildRoute,
   buildTrip,
 } from '../../../test/support/jest/records';
+import { pressButton } from '../../../test/support/jest/steps';
 import OperationsScreen from './OperationsScreen';
 
 const company = buildCompany();
@@ -71,7 +72,7 @@ describe('an operator', () => {
 
   test('reaches tomorrow in one tap', async () => {
     const { fakeApi } = await renderOperator();
-    await press('Next day');
+    await pressButton('Next day');
 
     const tomorrow = dayjs().add(1, 'day').startOf('day');
     await waitForQuery(fakeApi, 'GET /trips', {
@@ -82,7 +83,7 @@ describe('an operator', () => {
 
   test('searches trips on the server', async () => {
     await renderOperator({ 'GET /trips': ({ query }) => buildPage(query.search ? [] : [trip]) });
-    await press('Search trips');
+    await pressButton('Search trips');
     await fillField('Route, plate or captain', 'Goa');
 
     expect(await screen.findByText('Nothing found for “Goa”')).toBeOnTheScreen();
@@ -97,7 +98,7 @@ describe('an operator', () => {
       'GET /trips': buildPage(),
       'GET /dashboard': { ...dashboard, attention_trips: [], has_trips: false, ...flags },
     });
-    await press(label);
+    await pressButton(label);
 
     expect(getCurrentRoute().name).toBe(expectedScreen);
   });
@@ -109,25 +110,25 @@ describe('an operator', () => {
     ['Bookings', /^Meera Nair/, 'Ticket'],
   ])('opens a record from %s', async (tab, name, expectedScreen) => {
     const { getCurrentRoute } = await renderOperator();
-    await press(tab, 'tab');
-    await press(name);
+    await pressControl('tab', tab);
+    await pressButton(name);
 
     expect(getCurrentRoute().name).toBe(expectedScreen);
   });
 
   test('picks the trip of a new booking', async () => {
     const { getCurrentRoute } = await renderOperator();
-    await press('Create');
-    await press(/^New booking/);
-    await press(/^Kolkata – Siliguri/, 'radio');
+    await pressButton('Create');
+    await pressButton(/^New booking/);
+    await pressControl('radio', /^Kolkata – Siliguri/);
 
     expect(getCurrentRoute()).toMatchObject({ name: 'BookingEditor', params: { tripId: trip.id } });
   });
 
   test('copies the company code', async () => {
     const { services } = await renderOperator();
-    await press('Captains', 'tab');
-    await press('Copy company code');
+    await pressControl('tab', 'Captains');
+    await pressButton('Copy company code');
 
     expect(services.sharing.copyText).toHaveBeenCalledWith(company.code);
   });
@@ -138,7 +139,7 @@ describe('an operator', () => {
     await screen.findByText('Could not load this');
 
     Object.entries(ROUTES).forEach(([route, responder]) => fakeApi.setRoute(route, responder));
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Needs action')).toBeOnTheScreen();
   });
@@ -147,16 +148,16 @@ describe('an operator', () => {
 describe('an agent', () => {
   test('is led to create the first company', async () => {
     const { getCurrentRoute } = await renderAgent({ 'GET /companies': buildPage() });
-    await press('Create a company');
+    await pressButton('Create a company');
 
     expect(getCurrentRoute().name).toBe('CompanyEditor');
   });
 
   test('picks a company before creating a bus', async () => {
     const { getCurrentRoute } = await renderAgent();
-    await press('Create');
-    await press(/^New bus/);
-    await press(/^Eastern Star Travels/, 'radio');
+    await pressButton('Create');
+    await pressButton(/^New bus/);
+    await pressControl('radio', /^Eastern Star Travels/);
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'BusEditor',
@@ -174,7 +175,7 @@ describe('an agent', () => {
 
   test('reaches the pending accounts of every company in one tap', async () => {
     await renderAgent();
-    await press('1 to approve');
+    await pressButton('1 to approve');
 
     expect(
       await screen.findByLabelText(/^Arjun Das, Captain · Eastern Star Travels/),

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../../test/support/jest/fakeApi';
-import {
-  press,
-  renderAsAgent,
-  renderAsOperator,
-} from '../../../../test/support/jest/operationsForms';
+import { renderAsAgent, renderAsOperator } from '../../../../test/support/jest/operationsForms';
 import { buildAccount, buildPage } from '../../../../test/support/jest/records';
+import { pressButton } from '../../../../test/support/jest/steps';
 import AccountDetailScreen from './AccountDetailScreen';
 
 const UPDATE = 'PATCH /accounts/:accountId';
@@ -31,9 +28,9 @@ test.each([
   ['suspended', 'Reinstate', 'Approved'],
 ])('an agent changes a %s account with %s', async (status, action, expectedLabel) => {
   await renderAsAgent(AccountDetailScreen, buildOptions(status));
-  await press(action);
+  await pressButton(action);
   await screen.findByText(`${action} Arjun Das?`);
-  await press(action);
+  await pressButton(action);
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
@@ -41,8 +38,8 @@ test.each([
 test('shows the refusal of a status change', async () => {
   const { fakeApi } = await renderAsAgent(AccountDetailScreen, buildOptions('approved'));
   fakeApi.setRoute(UPDATE, createErrorResponse(403, 'forbidden'));
-  await press('Suspend');
-  await press('Suspend');
+  await pressButton('Suspend');
+  await pressButton('Suspend');
 
   expect(await screen.findByText(/not allowed/)).toBeOnTheScreen();
 });
@@ -57,7 +54,7 @@ test('tells an operator who approves a pending account', async () => {
 test('opens an instruction to an approved captain', async () => {
   const options = buildOptions('approved');
   const { getCurrentRoute } = await renderAsOperator(AccountDetailScreen, options);
-  await press('Send instruction');
+  await pressButton('Send instruction');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'SendInstruction',

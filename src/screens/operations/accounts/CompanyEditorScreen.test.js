@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, press, renderAsAgent } from '../../../../test/support/jest/operationsForms';
+import { fillField, renderAsAgent } from '../../../../test/support/jest/operationsForms';
+import { pressButton } from '../../../../test/support/jest/steps';
 import CompanyEditorScreen from './CompanyEditorScreen';
 
 async function submitCompany(code) {
@@ -9,13 +10,13 @@ async function submitCompany(code) {
   });
   await fillField('Company name', 'Hill Line');
   await fillField('Company code', code);
-  await press('Create company');
+  await pressButton('Create company');
   return rendered;
 }
 
 test('offers to share the code of the new company', async () => {
   const { services } = await submitCompany('hill-1');
-  await press('Share company code');
+  await pressButton('Share company code');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('HILL-1'));
 });

@@ -21,14 +21,14 @@ import { getSeatConflict, SeatFields } from './SeatFields';
 import { StopPickers } from './StopPickers';
 
 const PHONE_RULES = {
-  pattern: { value: /^\s*(\+?[\d\s().-]{3,31})?\s*$/, message: 'Enter a valid phone number' },
+  pattern: { value: /^\s*(\+?[\d\s().-]{3,29})?\s*$/, message: 'Enter a valid phone number' },
 };
 
 export default function BookingEditorScreen({ route }) {
   const { tripId, bookingId, seat } = route.params;
   const manifest = useManifest(tripId);
   const { trip, bookings } = manifest;
-  const booking = bookings?.find(({ id }) => id === bookingId);
+  const booking = bookings.find(({ id }) => id === bookingId);
 
   if (!trip || (bookingId && !booking)) {
     return <LoadingScreen title={bookingId ? 'Edit booking' : 'New booking'} query={manifest} />;
@@ -93,16 +93,16 @@ function BookingForm({ trip, bookings, booking, initialSeat }) {
       passenger_phone: values.passenger_phone.trim() || null,
       external_reference: values.external_reference.trim() || null,
     });
-    if (booking) editor.close('Booking saved');
-    else
-      editor.close(`Seat ${values.seat} booked`, () =>
-        navigation.replace('Ticket', { bookingId: recordId }),
-      );
+    if (booking) return { message: 'Booking saved' };
+    return {
+      message: `Seat ${values.seat} booked`,
+      navigate: () => navigation.replace('Ticket', { bookingId: recordId }),
+    };
   });
 
   async function cancelBooking() {
     await updateBooking({ bookingId: booking.id, body: { state: 'cancelled' } }).unwrap();
-    editor.close('Booking cancelled');
+    editor.close({ message: 'Booking cancelled' });
   }
 
   const disabledReason = getDisabledReason(trip, booking, otherBookings);
@@ -151,6 +151,7 @@ function BookingForm({ trip, bookings, booking, initialSeat }) {
         label="Marketplace reference"
         placeholder="Optional"
         hint="Imports and the marketplace find this booking by it."
+        maxLength={MAX_NAME_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
       />

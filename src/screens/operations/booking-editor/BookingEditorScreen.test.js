@@ -3,9 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../../test/support/jest/fakeApi';
 import {
   fillField,
-  getButton,
   pickOption,
-  press,
   renderAsOperator,
   waitForBodies,
 } from '../../../../test/support/jest/operationsForms';
@@ -15,6 +13,7 @@ import {
   buildManifest,
   buildTrip,
 } from '../../../../test/support/jest/records';
+import { getButton, pressButton } from '../../../../test/support/jest/steps';
 import BookingEditorScreen from './BookingEditorScreen';
 
 const MANIFEST = 'GET /trips/:tripId/manifest';
@@ -37,14 +36,14 @@ function renderEditor({ bookings = [seatFiveBooking], params, routes } = {}) {
 
 async function fillBooking(seat) {
   await fillField('Passenger name', 'Sofia Álvarez');
-  await press(new RegExp(`^Seat ${seat},`));
+  await pressButton(new RegExp(`^Seat ${seat},`));
 }
 
 test('books a seat and opens its ticket', async () => {
   const { fakeApi, getCurrentRoute } = await renderEditor();
   await fillBooking(4);
-  await press('More tickets');
-  await press('Book seat 4');
+  await pressButton('More tickets');
+  await pressButton('Book seat 4');
 
   const [body] = await waitForBodies(fakeApi, CREATE);
   expect(body).toEqual({
@@ -67,7 +66,7 @@ test('books a seat and opens its ticket', async () => {
 test('blocks a seat that is booked', async () => {
   const { fakeApi } = await renderEditor();
   await fillBooking(5);
-  await press('Book seat 5');
+  await pressButton('Book seat 5');
 
   expect(screen.getByText('Seat 5 already booked')).toBeOnTheScreen();
   expect(fakeApi.getRequests(CREATE)).toEqual([]);
@@ -79,7 +78,7 @@ test('shows the refusal when a colleague took the seat first', async () => {
     routes: { [CREATE]: createErrorResponse(422, 'seat_already_booked', fields) },
   });
   await fillBooking(4);
-  await press('Book seat 4');
+  await pressButton('Book seat 4');
 
   expect(await screen.findByText('Seat 4 already booked')).toBeOnTheScreen();
 });
@@ -104,7 +103,7 @@ test('retries with a new code after a collision', async () => {
     .mockReturnValueOnce(createErrorResponse(422, 'booking_code_taken'));
   const { fakeApi } = await renderEditor({ routes: { [CREATE]: responder } });
   await fillBooking(4);
-  await press('Book seat 4');
+  await pressButton('Book seat 4');
 
   const [first, second] = await waitForBodies(fakeApi, CREATE, 2);
   expect(second.booking_code).not.toBe(first.booking_code);
@@ -116,13 +115,13 @@ test('moves the alighting stop when the boarding stop reaches it', async () => {
   await pickOption('Gets off at', 'Berhampore');
   await pickOption('Boards at', 'Berhampore');
 
-  await press('Gets off at: Siliguri Junction');
+  await pressButton('Gets off at: Siliguri Junction');
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
 
 test('limits the tickets to the remaining capacity', async () => {
   await renderEditor({ bookings: [{ ...seatFiveBooking, ticket_count: 4 }] });
-  await press('More tickets');
+  await pressButton('More tickets');
 
   expect(getButton('More tickets')).toBeDisabled();
 });
@@ -136,17 +135,17 @@ test('takes no booking on a full bus', async () => {
 
 test('sends only what changed in an edit', async () => {
   const { fakeApi } = await renderEditor({ params: { bookingId: seatFiveBooking.id } });
-  await press(/^Seat 2,/);
-  await press('Save booking');
+  await pressButton(/^Seat 2,/);
+  await pressButton('Save booking');
 
   expect(await waitForBodies(fakeApi, UPDATE)).toEqual([{ seat: 2 }]);
 });
 
 test('cancels a booking after confirmation', async () => {
   const { fakeApi } = await renderEditor({ params: { bookingId: seatFiveBooking.id } });
-  await press('Cancel booking');
+  await pressButton('Cancel booking');
   await screen.findByText(/^Seat 5 becomes free/);
-  await press('Cancel booking');
+  await pressButton('Cancel booking');
 
   expect(await waitForBodies(fakeApi, UPDATE)).toEqual([{ state: 'cancelled' }]);
 });

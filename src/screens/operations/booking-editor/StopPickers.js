@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PickerRow } from '../../../components/PickerRow';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { Row } from '../../../components/Row';
-import { getStopTime } from '../../../utils/stops';
+import { findStop, getStopTime } from '../../../utils/stops';
 import { formatDateTime } from '../../../utils/time';
 
 const MIN_PICKER_WIDTH = 150;
@@ -19,7 +19,7 @@ function StopPicker({ label, trip, stops, controller, onSelect }) {
     <>
       <PickerRow
         label={label}
-        value={trip.stops.find((stop) => stop.id === field.value)?.name}
+        value={findStop(trip, field.value)?.name}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
         style={[styles.picker, { flexBasis: MIN_PICKER_WIDTH * fontScale }]}

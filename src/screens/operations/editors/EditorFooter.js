@@ -1,3 +1,5 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
 import { Notice } from '../../../components/Notice';
 import { SaveButton } from './SaveButton';
 
@@ -11,8 +13,17 @@ export function EditorFooter({ submission, error, warning, ...buttonProps }) {
   const message = errorMessage ?? warning;
   return (
     <>
-      {message ? <Notice tone={errorMessage ? 'danger' : 'accent'} message={message} /> : null}
+      {message ? (
+        <ScrollView tabIndex={0} style={styles.message}>
+          <Notice tone={errorMessage ? 'danger' : 'accent'} message={message} />
+        </ScrollView>
+      ) : null}
       <SaveButton onPress={submit} isLoading={isSubmitting} {...buttonProps} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A refusal can name many bookings, and must not push the form off the screen.
+  message: { maxHeight: 136 },
+});

@@ -6,23 +6,28 @@ import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 
 /**
- * Submits `form` through `saveValues` and asks before discarding its changes.
- * `close(message, navigate)` leaves without that question; `navigate` defaults to going back.
- * `isSubmitting` stays true from then on, which disables Save while the screen slides away.
+ * Submits `form` and asks before discarding its changes. `close({message, navigate})` leaves
+ * without that question, by default going back, and keeps `isSubmitting` true while the screen
+ * slides away. `saveValues(values)` resolves to the argument of `close`, or to null to stay.
  */
 export function useEditor(form, saveValues) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const allowLeave = useDiscardGuard(form.formState.isDirty);
-  const submission = useFormSubmit(form, saveValues);
+
   const [isClosing, setIsClosing] = useState(false);
 
-  function close(message, navigate = navigation.goBack) {
+  function close({ message, navigate = navigation.goBack }) {
     setIsClosing(true);
     allowLeave();
     showSnackbar(message);
     navigate();
   }
+
+  const submission = useFormSubmit(form, async (values) => {
+    const outcome = await saveValues(values);
+    if (outcome) close(outcome);
+  });
 
   return { ...submission, isSubmitting: submission.isSubmitting || isClosing, close };
 }

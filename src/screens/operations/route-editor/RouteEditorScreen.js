@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -22,26 +23,36 @@ export default function RouteEditorScreen({ route: { params } }) {
   return <RouteForm key={routeId} route={query.currentData} companyId={companyId} />;
 }
 
+function toRouteValues(route) {
+  return { name: route?.name ?? '', stops: route?.stops.map(toStopValues) ?? [] };
+}
+
 function RouteForm({ route, companyId }) {
   const [createRoute] = api.useCreateRouteMutation();
   const [updateRoute] = api.useUpdateRouteMutation();
   const [deleteRoute] = api.useDeleteRouteMutation();
-  const form = useForm({
-    defaultValues: { name: route?.name ?? '', stops: route?.stops.map(toStopValues) ?? [] },
-  });
-  const { errors, dirtyFields } = form.formState;
+  const form = useForm({ defaultValues: toRouteValues(route) });
+  const { reset, formState } = form;
+  const { errors, dirtyFields, isDirty } = formState;
+
+  // Two lists of stops cannot be merged, so the form follows the server only until it is edited.
+  const showSavedRoute = useEffectEvent(() => !isDirty && reset(toRouteValues(route)));
+  useEffect(() => {
+    showSavedRoute();
+  }, [route]);
+
   const { saveRecord } = useSaveRecord(route, {
     create: (body) => createRoute({ body: { ...body, company_id: companyId } }).unwrap(),
     update: ({ id }, body) => updateRoute({ routeId: id, body }).unwrap(),
   });
-  const editor = useEditor(form, async (values) => {
-    await saveRecord(values);
-    editor.close('Route saved');
+  const editor = useEditor(form, async ({ name, stops }) => {
+    await saveRecord(route && !dirtyFields.stops ? { name } : { name, stops });
+    return { message: 'Route saved' };
   });
 
   async function removeRoute() {
     await deleteRoute({ routeId: route.id }).unwrap();
-    editor.close('Route deleted');
+    editor.close({ message: 'Route deleted' });
   }
 
   // The list may be scrolled far from the field at fault, so the footer repeats its error.

@@ -3,12 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../../test/support/jest/fakeApi';
 import {
   fillField,
-  getButton,
-  press,
   renderAsOperator,
   waitForBodies,
 } from '../../../../test/support/jest/operationsForms';
 import { buildRoute, buildStops } from '../../../../test/support/jest/records';
+import { getButton, pressButton } from '../../../../test/support/jest/steps';
 import RouteEditorScreen from './RouteEditorScreen';
 
 const UPDATE = 'PATCH /routes/:routeId';
@@ -24,9 +23,9 @@ const renderSavedRoute = (savedRoute = route, routes) =>
   });
 
 async function addStop(fields) {
-  await press('Add stop');
+  await pressButton('Add stop');
   for (const [label, text] of Object.entries(fields)) await fillField(label, text);
-  await press('Add to route');
+  await pressButton('Add to route');
 }
 
 test('creates a route from its stops', async () => {
@@ -34,7 +33,7 @@ test('creates a route from its stops', async () => {
   await fillField('Route name', 'Kolkata – Digha');
   await addStop({ 'Stop name': 'Esplanade', Latitude: '22,56', Longitude: '88.35' });
   await addStop({ 'Stop name': 'Digha', 'Minutes from departure': '275' });
-  await press('Save route');
+  await pressButton('Save route');
 
   const [body] = await waitForBodies(fakeApi, 'POST /routes');
   expect(body.stops).toEqual([
@@ -47,7 +46,7 @@ test('refuses a route with one stop', async () => {
   const { fakeApi } = await renderNewRoute();
   await fillField('Route name', 'Kolkata – Digha');
   await addStop({ 'Stop name': 'Esplanade' });
-  await press('Save route');
+  await pressButton('Save route');
 
   expect(await screen.findByText('Add at least 2 stops')).toBeOnTheScreen();
   expect(fakeApi.getRequests('POST /routes')).toEqual([]);
@@ -62,24 +61,24 @@ test('refuses a latitude without a longitude', async () => {
 
 test('asks before discarding a typed stop', async () => {
   await renderNewRoute();
-  await press('Add stop');
+  await pressButton('Add stop');
   await fillField('Stop name', 'Esplanade');
-  await press('Close');
-  await press('Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Stop name')).toHaveDisplayValue('Esplanade');
 });
 
 test('blocks saving until a moved stop has a later offset, and keeps the stop ids', async () => {
   const { fakeApi } = await renderSavedRoute();
-  await press('Move Berhampore down');
-  await press('Save route');
+  await pressButton('Move Berhampore down');
+  await pressButton('Save route');
   await screen.findByText('Correct stop 3');
 
-  await press(/^Stop 3, Berhampore.*Earlier than Siliguri Junction/);
+  await pressButton(/^Stop 3, Berhampore.*Earlier than Siliguri Junction/);
   await fillField('Minutes from departure', '700');
-  await press('Update stop');
-  await press('Save route');
+  await pressButton('Update stop');
+  await pressButton('Save route');
 
   const [body] = await waitForBodies(fakeApi, UPDATE);
   const [first, second, third] = route.stops.map((stop) => stop.id);
@@ -105,13 +104,13 @@ test('names the bookings that the removal of a stop would invalidate', async () 
       details: { booking_count: 1, bookings },
     }),
   });
-  await press(/^Stop 2, Berhampore/);
-  await press('Remove stop');
-  await press('Save route');
+  await pressButton(/^Stop 2, Berhampore/);
+  await pressButton('Remove stop');
+  await pressButton('Save route');
 
   expect(await screen.findByText(/Meera Nair/)).toBeOnTheScreen();
 
-  await press('Save route');
+  await pressButton('Save route');
   await waitForBodies(fakeApi, UPDATE, 2);
 });
 

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getButton, press, renderAsOperator } from '../../../../test/support/jest/operationsForms';
+import { renderAsOperator } from '../../../../test/support/jest/operationsForms';
 import { buildBooking, buildTrip } from '../../../../test/support/jest/records';
+import { getButton, pressButton } from '../../../../test/support/jest/steps';
 import TicketScreen from './TicketScreen';
 
 const trip = buildTrip();
@@ -26,7 +27,7 @@ test('shows the code, the seat and only the stops of the booking', async () => {
 
 test('shares a PDF in which the passenger name is text', async () => {
   const { services } = await renderTicket({ passenger_name: '<b>Tom & Jerry</b>' });
-  await press('Share ticket');
+  await pressButton('Share ticket');
 
   await waitFor(() => expect(services.documents.sharePdf).toHaveBeenCalled());
   const [{ html, fileName }] = services.documents.sharePdf.mock.calls[0];
@@ -37,7 +38,7 @@ test('shares a PDF in which the passenger name is text', async () => {
 test('says when sharing fails', async () => {
   const { services } = await renderTicket();
   services.documents.sharePdf.mockRejectedValue(new Error('No share sheet.'));
-  await press('Share ticket');
+  await pressButton('Share ticket');
 
   expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
 });

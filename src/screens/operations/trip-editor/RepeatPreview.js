@@ -1,11 +1,13 @@
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ErrorState } from '../../../components/ErrorState';
+import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { Stack } from '../../../components/Stack';
+import { getErrorMessage } from '../../../utils/errorMessages';
 import { pluralize } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
 import { describeOverlap } from './useOverlapCheck';
@@ -32,6 +34,7 @@ function PreviewRow({ item }) {
 /** The trips that a repeat would create. `preview` is the result of useRepeatPreview. */
 export function RepeatPreview({ preview }) {
   const { items, isLoading, error, reload } = preview;
+  if (error?.status === 422) return <Notice tone="danger" message={getErrorMessage(error)} />;
   if (error) return <ErrorState error={error} onRetry={reload} />;
   if (isLoading) return <SkeletonList count={1} />;
   if (items.length === 0) return null;

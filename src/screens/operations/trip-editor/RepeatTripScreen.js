@@ -49,6 +49,11 @@ function getUntilDates(trip, now) {
   };
 }
 
+function getDisabledReason(request, preview) {
+  if (!request) return 'Choose at least one day.';
+  return preview.error?.status === 422 ? 'There are no trips to create.' : undefined;
+}
+
 function RepeatForm({ trip }) {
   const { locale, random } = useServices();
   const now = useNow();
@@ -63,14 +68,20 @@ function RepeatForm({ trip }) {
   });
   const { control } = form;
   const weekdays = useController({ control, name: 'weekdays' });
-  const [selectedWeekdays, until] = useWatch({ control, name: ['weekdays', 'until'] });
+  const selectedWeekdays = weekdays.field.value;
+  const until = useWatch({ control, name: 'until' });
 
   const { route_id, bus_id, captain_id, depart_at, arrive_at } = trip;
+  // The id changes with the input, so only a resend of the same series counts as a replay.
   const request = useMemo(() => {
     if (selectedWeekdays.length === 0) return null;
     return {
       id: random.createUuid(),
-      ...{ route_id, bus_id, captain_id, depart_at, arrive_at },
+      route_id,
+      bus_id,
+      captain_id,
+      depart_at,
+      arrive_at,
       weekdays: selectedWeekdays,
       until: dayjs(until).format('YYYY-MM-DD'),
       time_zone: locale.getTimeZone(),
@@ -82,7 +93,7 @@ function RepeatForm({ trip }) {
     const batch = await sendWithOverlapCheck((flags) =>
       createTripBatch({ body: { ...request, ...flags } }).unwrap(),
     );
-    if (batch) editor.close(`${pluralize(batch.created_count, 'trip')} created`);
+    return batch && { message: `${pluralize(batch.created_count, 'trip')} created` };
   });
   const tripCount = preview.items.length;
 
@@ -95,7 +106,7 @@ function RepeatForm({ trip }) {
         <EditorFooter
           submission={editor}
           label={tripCount > 0 ? `Create ${pluralize(tripCount, 'trip')}` : 'Create trips'}
-          disabledReason={request ? undefined : 'Choose at least one day.'}
+          disabledReason={getDisabledReason(request, preview)}
         />
       }
     >

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../../test/support/jest/fakeApi';
 import {
-  getButton,
   pickDate,
-  press,
+  pressControl,
   renderAsOperator,
 } from '../../../../test/support/jest/operationsForms';
 import { buildTrip } from '../../../../test/support/jest/records';
+import { getButton, pressButton } from '../../../../test/support/jest/steps';
 import RepeatTripScreen from './RepeatTripScreen';
 
 const BATCH = 'POST /trips/batch';
@@ -34,11 +34,11 @@ test('previews the dates, then creates what it previewed', async () => {
     items: body.until === '2030-05-25' ? [buildItem(20), buildItem(24)] : [],
     created_count: body.dry_run ? 0 : 2,
   }));
-  await press('Mon', 'checkbox');
+  await pressControl('checkbox', 'Mon');
   await pickDate('Until', new Date(2030, 4, 25));
 
   expect(await screen.findByText('Mon 20 May')).toBeOnTheScreen();
-  await press('Create 2 trips');
+  await pressButton('Create 2 trips');
 
   await screen.findByText('2 trips created');
   const creates = fakeApi.getRequests(BATCH).filter(({ body }) => !body.dry_run);
@@ -66,7 +66,7 @@ test('marks a date on which the captain has another trip', async () => {
 
 test('needs at least one weekday', async () => {
   await renderRepeat({ items: [], created_count: 0 });
-  await press('Fri', 'checkbox');
+  await pressControl('checkbox', 'Fri');
 
   expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   expect(getButton('Create trips')).toBeDisabled();
@@ -77,7 +77,7 @@ test('offers Retry when the preview fails', async () => {
   await screen.findByText('Could not load this');
 
   fakeApi.setRoute(BATCH, { items: [buildItem(24)], created_count: 0 });
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Fri 24 May')).toBeOnTheScreen();
 });

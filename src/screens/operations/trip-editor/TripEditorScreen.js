@@ -63,23 +63,23 @@ function TripForm({ trip, companyId, reloadTrip }) {
 
   const editor = useEditor(form, async (values) => {
     const savedTrip = await sendWithOverlapCheck((flags) => saveRecord({ ...values, ...flags }));
-    if (!savedTrip) return;
-    if (trip) editor.close('Trip saved');
-    else
-      editor.close('Trip created', () =>
-        navigation.replace('TripDetail', { tripId: savedTrip.id }),
-      );
+    if (!savedTrip) return null;
+    if (trip) return { message: 'Trip saved' };
+    return {
+      message: 'Trip created',
+      navigate: () => navigation.replace('TripDetail', { tripId: savedTrip.id }),
+    };
   });
 
   async function cancelTrip(reason) {
     await sendUpdate(trip, { status: 'cancelled', cancel_reason: reason });
     setIsCancelSheetOpen(false);
-    editor.close('Trip cancelled');
+    editor.close({ message: 'Trip cancelled' });
   }
 
   async function removeTrip() {
     await deleteTrip({ tripId: trip.id }).unwrap();
-    editor.close('Trip deleted', navigation.popToTop);
+    editor.close({ message: 'Trip deleted', navigate: navigation.popToTop });
   }
 
   const wasChangedElsewhere = trip?.version !== openedVersion && !editor.isSubmitting;

@@ -3,10 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../../test/support/jest/fakeApi';
 import {
   fillField,
-  getButton,
   pickDate,
   pickOption,
-  press,
   renderAsOperator,
   waitForBodies,
 } from '../../../../test/support/jest/operationsForms';
@@ -17,6 +15,7 @@ import {
   buildRoute,
   buildTrip,
 } from '../../../../test/support/jest/records';
+import { getButton, pressButton } from '../../../../test/support/jest/steps';
 import TripEditorScreen from './TripEditorScreen';
 
 const UPDATE = 'PATCH /trips/:tripId';
@@ -53,7 +52,7 @@ describe('a new trip', () => {
     const { fakeApi, getCurrentRoute } = await renderEditor();
     await fillTrip();
     await pickOption('Captain', captain.name);
-    await press('Create trip');
+    await pressButton('Create trip');
 
     const [body] = await waitForBodies(fakeApi, 'POST /trips');
     expect(body).toMatchObject({
@@ -72,7 +71,7 @@ describe('a new trip', () => {
     const { fakeApi } = await renderEditor();
     await fillTrip();
     await pickDate('Arrival', departure);
-    await press('Create trip');
+    await pressButton('Create trip');
 
     expect(await screen.findByText('Arrival must be after departure')).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /trips')).toEqual([]);
@@ -87,10 +86,10 @@ describe('a new trip', () => {
           : createErrorResponse(422, 'trip_overlap', { details: { overlaps } }),
     });
     await fillTrip();
-    await press('Create trip');
+    await pressButton('Create trip');
 
     await screen.findByText('The bus is on Kolkata – Puri, Fri 17 May, 21:30.');
-    await press('Save anyway');
+    await pressButton('Save anyway');
 
     const [first, second] = await waitForBodies(fakeApi, 'POST /trips', 2);
     expect(second).toEqual({ ...first, accept_overlap: true });
@@ -98,8 +97,8 @@ describe('a new trip', () => {
 
   test('leads to the bus editor when the company has no bus', async () => {
     const { getCurrentRoute } = await renderEditor(undefined, { 'GET /buses': buildPage() });
-    await press(/^Bus:/);
-    await press('Add a bus');
+    await pressButton(/^Bus:/);
+    await pressButton('Add a bus');
 
     expect(getCurrentRoute().name).toBe('BusEditor');
   });
@@ -115,7 +114,7 @@ describe('a saved trip', () => {
 
   test('keeps its departure when the picker is cancelled', async () => {
     await renderEditor(savedTrip);
-    await press(/^Departure:/);
+    await pressButton(/^Departure:/);
     fireEvent(screen.getByTestId('date-time-picker'), 'cancel');
 
     expect(screen.queryByTestId('date-time-picker')).toBeNull();
@@ -125,7 +124,7 @@ describe('a saved trip', () => {
   test('keeps the input and the open picker through a live update', async () => {
     const { fakeApi, socket } = await renderEditor(savedTrip);
     await pickOption('Bus', spareBus.plate);
-    await press(/^Departure:/);
+    await pressButton(/^Departure:/);
 
     const changes = { captain_id: 'relief', captain_name: 'Imran Sheikh', version: 2, revision: 2 };
     fakeApi.setRoute('GET /trips/:tripId', { ...savedTrip, ...changes });
@@ -150,9 +149,9 @@ describe('a saved trip', () => {
       revision: 2,
     });
 
-    await press('Save trip');
+    await pressButton('Save trip');
     await screen.findByText('Trip was changed by operations');
-    await press('Save trip');
+    await pressButton('Save trip');
 
     const [, retry] = await waitForBodies(fakeApi, UPDATE, 2);
     expect(retry).toEqual({ version: 2, bus_id: spareBus.id, accept_overlap: false });
@@ -160,12 +159,12 @@ describe('a saved trip', () => {
 
   test('is cancelled only with a reason', async () => {
     const { fakeApi } = await renderEditor(savedTrip);
-    await press('Cancel trip');
-    await press('Cancel trip');
+    await pressButton('Cancel trip');
+    await pressButton('Cancel trip');
     await screen.findByText('Enter the reason');
 
     await fillField('Reason', 'Road closed');
-    await press('Cancel trip');
+    await pressButton('Cancel trip');
 
     expect(await waitForBodies(fakeApi, UPDATE)).toEqual([
       { version: 1, status: 'cancelled', cancel_reason: 'Road closed' },
@@ -176,9 +175,9 @@ describe('a saved trip', () => {
     const { fakeApi, getCurrentRoute } = await renderEditor(savedTrip, {
       'DELETE /trips/:tripId': undefined,
     });
-    await press('Delete trip');
+    await pressButton('Delete trip');
     expect(fakeApi.getRequests('DELETE /trips/:tripId')).toEqual([]);
-    await press('Delete trip');
+    await pressButton('Delete trip');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(fakeApi.getRequests('DELETE /trips/:tripId')).toHaveLength(1);
