@@ -1,9 +1,9 @@
 // Steps that the tests of the operations screens share.
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { failConnection } from './fakeApi';
 import { buildAccount } from './records';
 import { renderScreen } from './render';
+import { pressButton } from './steps';
 
 export const renderAsOperator = (Screen, options) =>
   renderScreen(Screen, { account: buildAccount({ role: 'operator' }), ...options });
@@ -11,9 +11,8 @@ export const renderAsOperator = (Screen, options) =>
 export const renderAsAgent = (Screen, options) =>
   renderScreen(Screen, { account: buildAccount({ role: 'agent' }), ...options });
 
-export const getButton = (name) => screen.getByRole('button', { name });
-
-export async function press(name, role = 'button') {
+/** Presses a control that is not a button, such as a tab, a radio or a checkbox. */
+export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -23,12 +22,12 @@ export async function fillField(label, text) {
 }
 
 export async function pickOption(label, optionName) {
-  await press(new RegExp(`^${label}:`));
-  await press(new RegExp(`^${optionName}`), 'radio');
+  await pressButton(new RegExp(`^${label}:`));
+  await pressControl('radio', new RegExp(`^${optionName}`));
 }
 
 export async function pickDate(label, date) {
-  await press(new RegExp(`^${label}:`));
+  await pressButton(new RegExp(`^${label}:`));
   await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date));
 }
 
@@ -36,9 +35,4 @@ export async function pickDate(label, date) {
 export async function waitForBodies(fakeApi, route, count = 1) {
   await waitFor(() => expect(fakeApi.getRequests(route)).toHaveLength(count));
   return fakeApi.getRequests(route).map((request) => request.body);
-}
-
-export async function goOffline({ fakeApi, services }) {
-  fakeApi.setRoute('GET /.*', failConnection);
-  await act(async () => services.network.setConnected(false));
 }
