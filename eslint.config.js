@@ -124,6 +124,8 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    // The import plugin cannot follow the re-exports of this package's minified build.
+    settings: { 'import/ignore': ['node_modules[\\\\/]+(@?react-native|barcode-detector)'] },
     rules: {
       'import/default': 'error',
       'import/named': 'error',

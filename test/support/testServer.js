@@ -12,9 +12,9 @@ const SERVER_SCRIPT = path.join(ROOT_DIRECTORY, 'test', 'server.py');
 
 /**
  * Starts test/server.py on a free port, with a new, migrated and empty PostgreSQL database.
- * `stop` drops the database again.
+ * `settings` adds environment variables. `stop` drops the database again.
  */
-export async function startTestServer() {
+export async function startTestServer(settings) {
   const port = await findFreePort();
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'waybill-test-'));
@@ -22,6 +22,7 @@ export async function startTestServer() {
   await fs.writeFile(mailFile, '');
   const env = {
     ...process.env,
+    ...settings,
     PYTHONPATH: PYTHON_PATH,
     API_PORT: String(port),
     TEST_DATABASE_NAME: `waybill_e2e_${randomUUID().replaceAll('-', '')}`,

@@ -6,6 +6,8 @@ const IGNORED_MESSAGES = [
   /^props\.pointerEvents is deprecated/,
   /^"shadow\*" style props are deprecated/,
   /^Animated: `useNativeDriver` is not supported/,
+  // The tests turn reduced motion on.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Returns a list that receives each warning, error and uncaught exception of `page`. */
