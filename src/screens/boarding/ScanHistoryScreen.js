@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
+
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useInbox } from '../../hooks/useInbox';
 import { useManifest } from '../../hooks/useManifest';
 import { useNow } from '../../hooks/useNow';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -12,7 +15,15 @@ export default function ScanHistoryScreen({ route }) {
   const { tripId } = route.params;
   const { trip } = useManifest(tripId);
   const validations = usePagedList('listValidations', { tripId });
+  const { markTripRead } = useInbox();
   const now = useNow();
+  const isShowingConflict =
+    trip?.attention.includes('scan_conflict') && validations.items.length > 0;
+
+  // A conflict keeps the trip under "Needs action" until its notification is read.
+  useEffect(() => {
+    if (isShowingConflict) markTripRead(tripId);
+  }, [isShowingConflict, markTripRead, tripId]);
 
   return (
     <Screen

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../support/e2e';
+import { createBoardingTrip, createSoldOutTrip } from '../support/e2e/captainData';
+import {
+  captureWhenShown,
+  checkBookingCode,
+  getButton,
+  openScanner,
+  openTrip,
+  pressAndCapture,
+} from '../support/e2e/captainScreens';
+import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
+
+async function checkAndCapture(device, text, expectedText, name) {
+  await checkBookingCode(device.page, text);
+  await captureWhenShown(device, expectedText, name);
+}
+
+const cancelBooking = (company, booking) =>
+  company.operator.request('PATCH', `/bookings/${booking.id}`, { state: 'cancelled' });
+
+test('Passenger list', async ({ company, openApp }) => {
+  const { trip } = await createBoardingTrip(company);
+  const device = await openApp(company.captain);
+  const { page } = device;
+  await openTrip(page);
+  await pressAndCapture(device, 'Passengers', 'Meera Nair', 'passenger-list');
+  await pressAndCapture(device, /^Seat 1, /, 'No-shows can be marked', 'passenger-sheet');
+  await getButton(page, 'Close').click();
+  await pressAndCapture(device, 'Print or share', 'Share as PDF', 'passenger-list-print');
+  await getButton(page, 'Close').click();
+  await page.getByRole('searchbox').fill('nobody');
+  await captureWhenShown(device, 'No passengers match', 'passenger-list-no-match');
+  await getButton(page, 'Show everyone').click();
+
+  await company.setTripStatus(trip, 'departed');
+  await getButton(page, /^Seat 1, /).click();
+  await expect(getButton(page, 'No-show')).toBeEnabled();
+  await device.goOffline();
+  await pressAndCapture(device, 'Board', 'Offline-validated', 'passenger-list-offline');
+  await pressAndCapture(device, /^Seat 1, /, 'Undo boarding', 'passenger-sheet-boarded');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Seat 2, /).click({ delay: 1000 });
+  await captureWhenShown(device, 'If they turn up later', 'passenger-list-confirm-no-show');
+});
+
+test('Scan tickets', async ({ company, openApp }) => {
+  const { bookings } = await createBoardingTrip(company);
+  await cancelBooking(company, bookings[29]);
+  const otherTrip = await company.createTrip({ captain: null, departsInMinutes: 1500 });
+  const otherBooking = await company.createBooking(otherTrip);
+  const device = await openApp(company.captain);
+  await openScanner(device.page);
+  await captureWhenShown(device, 'Ready for the first ticket', 'scan-ready');
+
+  await checkAndCapture(device, bookings[20].booking_code, /^Valid$/, 'scan-valid');
+  await checkAndCapture(device, bookings[4].booking_code, 'Already used', 'scan-already-used');
+  await checkAndCapture(device, otherBooking.qr_payload, 'Wrong trip', 'scan-wrong-trip');
+  await checkAndCapture(device, bookings[29].booking_code, 'Booking cancelled', 'scan-cancelled');
+  await checkAndCapture(device, 'ZZZZZZ22', 'No booking has this code', 'scan-unknown');
+
+  await device.goOffline();
+  await device.page.getByRole('switch', { name: 'Torch' }).click();
+  await checkAndCapture(device, 'ZZZZZZ23', 'Not on the saved list', 'scan-unknown-offline');
+  await checkAndCapture(
+    device,
+    bookings[2].booking_code,
+    'Offline-validated',
+    'scan-valid-offline',
+  );
+});
+
+test('Scan tickets before the window, without the camera', async ({ company, openApp }) => {
+  await company.createTrip({ departsInMinutes: 200 });
+  const device = await openApp(company.captain, { cameraPermission: 'prompt' });
+  const { page } = device;
+  await openScanner(page);
+  await captureWhenShown(device, 'Scan tickets with the camera', 'scan-permission-undecided');
+  await device.camera.setPermission('denied');
+  await pressAndCapture(device, 'Allow camera', 'Camera access is off', 'scan-permission-denied');
+  await checkAndCapture(device, 'ZZZZZZ22', 'Not checked', 'scan-too-early');
+  await pressAndCapture(device, /^Passenger list/, 'No bookings yet', 'passenger-list-empty');
+});
+
+test('a 90-seat bus with long and non-Latin names', async ({ company, openApp }) => {
+  const { bookings } = await createSoldOutTrip(company);
+  const device = await openApp(company.captain);
+  const { page } = device;
+  await openTrip(page, LONG_ROUTE_NAME);
+  await pressAndCapture(device, 'Passengers', 'All 90', 'passenger-list-long');
+  await pressAndCapture(device, /^Seat 90, /, 'No-shows can be marked', 'passenger-sheet-long');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Scan tickets').last().click();
+  await checkAndCapture(device, bookings[0].booking_code, /^Valid$/, 'scan-valid-long');
+  await checkAndCapture(device, bookings[0].booking_code, 'Already used', 'scan-already-used-long');
+});
+
+test('Scan history', async ({ company, openApp }) => {
+  const trip = await company.createTrip({ departsInMinutes: -5 });
+  const bookings = await company.createBookings(trip, 3);
+  const device = await openApp(company.operator);
+  await openTrip(device.page);
+  await pressAndCapture(device, /^Scan history/, 'No scans yet', 'scan-history-empty');
+  await getButton(device.page, 'Back').click();
+
+  const scan = (value, fields) =>
+    company.captain.request('POST', `/trips/${trip.id}/validations`, {
+      id: randomUUID(),
+      scanned_value: value,
+      ...fields,
+    });
+  await scan('hello');
+  await scan(bookings[0].qr_payload);
+  const { id } = await scan(bookings[1].qr_payload);
+  const undo = { id: randomUUID(), at: new Date().toISOString() };
+  await company.operator.request('POST', `/validations/${id}/undo`, undo);
+  await cancelBooking(company, bookings[2]);
+  await scan(bookings[2].qr_payload, { is_offline: true, device_result: 'valid' });
+  await captureWhenShown(device, 'See what happened', 'trip-detail-scan-conflict');
+  await pressAndCapture(device, 'See what happened', 'may be on the bus', 'scan-history');
+});

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../support/e2e';
+import { addNote, createBoardingTrip, createSoldOutTrip } from '../support/e2e/captainData';
+import {
+  captureWhenShown,
+  getButton,
+  openTrip,
+  pressAndCapture,
+} from '../support/e2e/captainScreens';
+import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+async function createNamedTrip(company, name, departsInMinutes, status) {
+  const route = await company.createRoute({ name });
+  const trip = await company.createTrip({ route, departsInMinutes });
+  await company.createBookings(trip, 6);
+  return status ? company.setTripStatus(trip, status) : trip;
+}
+
+async function scrollAndCapture({ page, capture }, text, name) {
+  await page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+  await capture(name);
+}
+
+test('My trips without data', async ({ company, openApp }) => {
+  let release;
+  let restore;
+  const device = await openApp(company.captain, {
+    async beforeStart({ failRequests, holdRequests }) {
+      restore = await failRequests('GET', '/trips');
+      release = await holdRequests('GET', '/trips');
+    },
+  });
+  await captureWhenShown(device, 'My trips', 'my-trips-loading');
+  release();
+  await captureWhenShown(device, 'Could not load this', 'my-trips-error');
+  await restore();
+  await pressAndCapture(device, 'Retry', 'No trips assigned yet', 'my-trips-empty');
+});
+
+test('a captain’s trips', async ({ company, openApp }) => {
+  const { trip } = await createBoardingTrip(company);
+  await addNote(company.operator, trip, 'passenger', 'Two passengers have a wheelchair.');
+  await createNamedTrip(company, 'Siliguri – Kolkata', MINUTES_PER_DAY);
+  await createNamedTrip(company, 'Kolkata – Digha', 3 * MINUTES_PER_DAY, 'cancelled');
+  await createNamedTrip(company, 'Kolkata – Asansol', -3 * MINUTES_PER_DAY, 'arrived');
+  const device = await openApp(company.captain);
+  const { page } = device;
+  const switchTrip = async (name) => {
+    if (!device.isTablet) await getButton(page, 'Back').click();
+    await openTrip(page, name);
+  };
+  await captureWhenShown(device, 'Ready offline', 'my-trips');
+
+  await openTrip(page);
+  await device.capture('trip-detail');
+  await switchTrip('Siliguri – Kolkata');
+  await device.capture('trip-detail-too-early');
+  await switchTrip('Kolkata – Digha');
+  await device.capture('trip-detail-cancelled');
+  await switchTrip('Kolkata – Asansol');
+  await device.capture('trip-detail-arrived');
+
+  await switchTrip();
+  const instruction = { id: randomUUID(), trip_id: trip.id, text: 'Use bay 6 tonight.' };
+  await company.operator.request('POST', '/instructions', instruction);
+  await expect(getButton(page, 'Got it')).toBeVisible();
+  await device.goOffline();
+  await getButton(page, 'Departed').click();
+  await pressAndCapture(device, 'In progress', 'waiting', 'trip-detail-offline');
+  await pressAndCapture(device, 'Arrived', 'still unchecked', 'trip-detail-confirm-arrival');
+});
+
+test('Trip detail without data', async ({ company, openApp }) => {
+  const trip = await company.createTrip({ departsInMinutes: -5 });
+  const device = await openApp(company.operator);
+  await device.failRequests('GET', `/trips/${trip.id}/manifest`);
+  const release = await device.holdRequests('GET', `/trips/${trip.id}/manifest`);
+  await pressAndCapture(device, /^Kolkata – Siliguri,/, /^Trip$/, 'trip-detail-loading');
+  release();
+  await captureWhenShown(device, 'Could not load this', 'trip-detail-error');
+});
+
+test('Trip detail for an operator', async ({ company, openApp }) => {
+  const { trip } = await createBoardingTrip(company);
+  await addNote(company.captain, trip, 'delay', '25 min at the toll plaza');
+  const instruction = { id: randomUUID(), trip_id: trip.id, text: 'Use bay 6 tonight.' };
+  await company.operator.request('POST', '/instructions', instruction);
+  const device = await openApp(company.operator);
+  await openTrip(device.page);
+  await device.capture('trip-detail-staff');
+  await scrollAndCapture(device, 'Volvo 9600', 'trip-detail-staff-scrolled');
+});
+
+test('a 90-seat bus on a 40-stop route', async ({ company, openApp }) => {
+  const { trip } = await createSoldOutTrip(company);
+  await addNote(company.captain, trip, 'mechanical', 'The rear door sticks. '.repeat(12));
+  const captainDevice = await openApp(company.captain);
+  await captureWhenShown(captainDevice, 'Ready offline', 'my-trips-long');
+
+  const device = await openApp(company.operator);
+  await openTrip(device.page, LONG_ROUTE_NAME);
+  await device.capture('trip-detail-long');
+  await getButton(device.page, 'Show all 40 stops').click();
+  await scrollAndCapture(device, /^Stops$/, 'trip-detail-long-stops');
+  await scrollAndCapture(device, 'The bus is full', 'trip-detail-long-seats');
+});
