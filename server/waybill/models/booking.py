@@ -10,6 +10,7 @@ from waybill.models.enums import BookingState
 from waybill.models.trip import Trip
 
 BOOKING_CODE_LENGTH = 8
+MAX_PHONE_LENGTH = 30
 
 
 class Booking(UuidPrimaryKey, CreatedAt, Base):

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from waybill.models import OPEN_TRIP_STATUSES, Booking, BookingState, Bus, Trip, db
+from waybill.services.access import require_company_stop
 from waybill.services.errors import RuleError
 from waybill.services.events import publish_trip_updated
 from waybill.services.status_rules import check_trip_is_open
@@ -156,14 +157,15 @@ def _check_change(
         raise RuleError("booking_cancelled", "A cancelled booking cannot change")
     if change.changed_values.keys() != {"state"}:
         check_trip_is_open(trip.status)
-        _check_stops(change, stop_ids)
+        _check_stops(trip, change, stop_ids)
     if not change.is_cancellation:
         occupancy.reserve(change)
 
 
-def _check_stops(change: BookingChange, stop_ids: list[UUID]) -> None:
+def _check_stops(trip: Trip, change: BookingChange, stop_ids: list[UUID]) -> None:
     for field in ("board_stop_id", "alight_stop_id"):
         if change.get_value(field) not in stop_ids:
+            require_company_stop(trip.company_id, change.get_value(field), field)
             raise RuleError("stop_not_on_route", f"{field} is not a stop of the trip", field)
     board_index = stop_ids.index(change.get_value("board_stop_id"))
     if stop_ids.index(change.get_value("alight_stop_id")) <= board_index:

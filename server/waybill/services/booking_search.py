@@ -61,4 +61,8 @@ def _build_term_filters(prefix: str) -> list[ColumnElement[bool]]:
         earlier.term >= prefix,
         earlier.term < BookingSearchTerm.term,
     )
-    return [BookingSearchTerm.term.between(prefix, prefix + LAST_CHARACTER), ~has_earlier_match]
+    return [
+        BookingSearchTerm.term >= prefix,
+        BookingSearchTerm.term < prefix + LAST_CHARACTER,
+        ~has_earlier_match,
+    ]

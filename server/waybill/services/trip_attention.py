@@ -9,6 +9,7 @@ from waybill.clock import get_current_time
 from waybill.models import (
     OPEN_TRIP_STATUSES,
     Account,
+    AccountStatus,
     NoteCategory,
     Notification,
     NotificationKind,
@@ -37,9 +38,13 @@ def build_attention_filters(actor: Actor) -> dict[AttentionReason, ColumnElement
     if not actor.is_staff:
         return {}
     now = get_current_time()
+    # A suspended captain stays assigned, but cannot run the trip.
+    has_approved_captain = _build_exists_filter(
+        Account.id == Trip.captain_id, Account.status == AccountStatus.APPROVED
+    )
     return {
         AttentionReason.NO_CAPTAIN: and_(
-            Trip.captain_id.is_(None), Trip.status.in_(OPEN_TRIP_STATUSES)
+            Trip.status.in_(OPEN_TRIP_STATUSES), ~has_approved_captain
         ),
         AttentionReason.LATE_DEPARTURE: and_(
             Trip.status == TripStatus.SCHEDULED, Trip.depart_at < now

@@ -3,11 +3,9 @@ from marshmallow import Schema, fields, validate
 from waybill.api.schemas.common import CompanySearchQuerySchema, PageSchema, ResponseSchema
 from waybill.api.schemas.fields import Choice, Integer, Text, UpperCaseText, UtcDateTime, Uuid
 from waybill.models import BookingState, TripStatus
-from waybill.models.booking import BOOKING_CODE_LENGTH
+from waybill.models.booking import BOOKING_CODE_LENGTH, MAX_PHONE_LENGTH
 from waybill.models.bus import MAX_SEAT_COUNT
 from waybill.services.ticket_rules import BOOKING_CODE_PATTERN, format_qr_payload
-
-MAX_PHONE_LENGTH = 30
 
 
 class OptionalText(Text):
