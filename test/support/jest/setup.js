@@ -29,3 +29,30 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// RTK Query's cache timers outlive the last test, and would keep Jest from exiting for a minute.
+const timeouts = [];
+const setRealTimeout = global.setTimeout;
+global.setTimeout = (...args) => {
+  const timeout = setRealTimeout(...args);
+  timeouts.push(timeout);
+  return timeout;
+};
+afterAll(() => {
+  jest.useRealTimers();
+  timeouts.forEach(clearTimeout);
+});
+
+const LIBRARY_NOTICES = [
+  // React Navigation's stack reads this deprecated module when it is imported.
+  /^InteractionManager has been deprecated/,
+  // Its transitions end on a timer of the preset's Animated mock, which no test can wrap in `act`.
+  /not wrapped in act.* StackView$/s,
+];
+for (const level of ['warn', 'error']) {
+  const logMessage = console[level];
+  console[level] = (...args) => {
+    const text = args.filter((argument) => typeof argument === 'string').join(' ');
+    if (!LIBRARY_NOTICES.some((pattern) => pattern.test(text))) logMessage(...args);
+  };
+}
