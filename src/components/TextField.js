@@ -59,8 +59,10 @@ export function TextField({
           contentStyle={[
             styles.content,
             multiline && styles.multilineContent,
-            icon && styles.contentAfterIcon,
-            accessory && styles.contentBeforeAccessory,
+            {
+              paddingLeft: icon ? sizes.touchTarget : spacing.lg,
+              paddingRight: accessory ? sizes.control : spacing.lg,
+            },
             inputStyle,
           ]}
           {...inputProps}
@@ -83,8 +85,6 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radii.input },
   content: { fontWeight: '500', letterSpacing: 0, minWidth: 0 },
   multilineContent: { minHeight: 132, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
-  contentAfterIcon: { paddingLeft: 46 },
-  contentBeforeAccessory: { paddingRight: sizes.control },
   adornment: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { left: spacing.lg, pointerEvents: 'none' },
   accessory: { right: spacing.xs },

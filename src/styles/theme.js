@@ -1,16 +1,20 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 import { colors } from './tokens';
 
+// Paper's Babel plugin cannot resolve MD3DarkTheme: importing it would bundle the whole library.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
+  mode: 'exact',
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     background: colors.background,
     surface: colors.surface,
+    surfaceVariant: colors.card,
     onSurface: colors.textPrimary,
     onSurfaceVariant: colors.textSecondary,
     onSurfaceDisabled: colors.textMuted,

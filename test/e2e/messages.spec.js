@@ -51,7 +51,7 @@ test('the operator sees when the captain has read an instruction', async ({ comp
   await pressButton(operator, 'Send instruction');
   await operator.page.getByRole('textbox', { name: 'Instruction' }).fill('Use bay 6 tonight.');
   await pressButton(operator, 'Send instruction');
-  await expect(operator.page.getByText(/^Not seen yet/)).toBeVisible();
+  await expect(operator.page.getByText(/^Not seen yet ·/)).toBeVisible();
 
   await captain.page.getByRole('tab', { name: /^Inbox/ }).click();
   await captain.page.getByRole('button', { name: /Use bay 6 tonight.*Unread/ }).click();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildManifest, buildNote, buildTrip } from '../../../test/support/jest/records';
 import { renderScreen } from '../../../test/support/jest/render';
@@ -16,7 +16,7 @@ async function writeNote(text) {
     },
   });
   await screen.findByText(new RegExp(trip.route_name));
-  fireEvent.changeText(screen.getByLabelText('Note'), text);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), text));
   return app;
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../test/support/jest/fakeApi';
 import { buildAccount, buildTrip } from '../../../test/support/jest/records';
@@ -15,7 +15,7 @@ async function sendInstruction(responder) {
     params: { captainId: captain.id, captainName: captain.name },
     routes: { [SEND_ROUTE]: responder },
   });
-  fireEvent.changeText(screen.getByLabelText('Instruction'), 'Use bay 6');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Instruction'), 'Use bay 6'));
   await userEvent.press(screen.getByRole('button', { name: 'Send instruction' }));
   return app;
 }
