@@ -24,6 +24,13 @@ settings.register_profile(
 settings.load_profile("seeded")
 
 
+def create_test_app(server_settings, file_directory):
+    config = {**load_config(server_settings), "TESTING": True}
+    app = create_app(config, create_recording_gateways(file_directory))
+    app.test_client_class = ApiClient
+    return app
+
+
 @pytest.fixture(scope="session")
 def server_settings(tmp_path_factory):
     """The environment variables of the application under test, whose database lasts one run."""
@@ -37,9 +44,7 @@ def server_settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def shared_app(server_settings, tmp_path_factory):
-    gateways = create_recording_gateways(tmp_path_factory.mktemp("files"))
-    app = create_app({**load_config(server_settings), "TESTING": True}, gateways)
-    app.test_client_class = ApiClient
+    app = create_test_app(server_settings, tmp_path_factory.mktemp("files"))
     with app.app_context():
         db.create_all()
     return app
@@ -67,13 +72,9 @@ def app(shared_app):
 def create_other_app(server_settings, tmp_path):
     """Return a function that builds a second application, with some settings replaced."""
 
-    def create_app_with_settings(**settings):
-        config = load_config({**server_settings, **settings})
-        app = create_app(config, create_recording_gateways(tmp_path))
-        app.test_client_class = ApiClient
-        return app
-
-    return create_app_with_settings
+    yield lambda **overrides: create_test_app({**server_settings, **overrides}, tmp_path)
+    # The limiter is a global that keeps the storage of the newest application.
+    create_test_app(server_settings, tmp_path)
 
 
 @pytest.fixture

@@ -4,11 +4,14 @@ from contextlib import ExitStack, closing
 from uuid import uuid4
 
 import pytest
+from redis import Redis
 
 from tests.support.factories import PASSWORD, count_rows
 from tests.support.processes import GunicornProcess, wait_until
-from tests.support.sockets import RecordingSocket
+from tests.support.sockets import RecordingSocket, open_socket
 from waybill.models import Notification
+
+EVENT_CHANNEL = "waybill-events-0"
 
 
 @pytest.fixture
@@ -19,6 +22,12 @@ def connect(cluster):
             url = cluster.servers[server_index].url
             return stack.enter_context(closing(RecordingSocket(url, client.session.access_token)))
 
+        # A server subscribes at its first socket, and again shortly after an outage.
+        for server in cluster.servers:
+            with pytest.raises(ConnectionRefusedError):
+                open_socket(server.url, "not a token")
+        redis = stack.enter_context(Redis.from_url(cluster.redis.url))
+        wait_until(lambda: redis.pubsub_numsub(EVENT_CHANNEL)[0][1] == len(cluster.servers))
         yield connect_socket
 
 
@@ -132,9 +141,6 @@ def test_requests_succeed_without_redis(
 
 def test_clients_are_told_when_events_resume(cluster, connect, captain_client, send_instruction):
     socket = connect(captain_client)
-    send_instruction("before")
-    socket.wait_for("notification:new")
-    socket.events.clear()
 
     cluster.redis.stop()
     cluster.redis.start()

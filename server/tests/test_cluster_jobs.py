@@ -7,7 +7,7 @@ from tests.support.processes import CeleryProcess, wait_until
 from tests.support.smtp import run_smtp_server
 from waybill.models import AccountStatus, PendingMail
 
-SCHEDULE_TIMEOUT_SECONDS = 120
+SCHEDULE_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture(scope="module")

@@ -63,6 +63,7 @@ def test_large_photo_is_scaled_down():
     assert Image.open(BytesIO(encode_photo(encode_image((4096, 64))))).size == (2048, 32)
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @pytest.mark.parametrize("image_format", ACCEPTED_FORMATS)
 def test_corrupted_file_is_converted_or_refused(image_format):
     generator = random.Random(1)

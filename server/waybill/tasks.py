@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from celery import Celery
+from celery import Celery, Task
 from flask import Flask
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -41,9 +41,13 @@ def create_celery(app: Flask) -> Celery:
     """Return the Celery application for `celery worker` and `celery beat`."""
     celery = create_celery_client(app.config["REDIS_URL"])
     celery.conf.update(task_acks_late=True, worker_hijack_root_logger=False)
+
+    def run_task(task: Task) -> None:
+        run_job(app, task.name)
+
     for name, job in JOBS.items():
         task = celery.task(
-            lambda task: run_job(app, task.name),
+            run_task,
             name=name,
             bind=True,
             shared=False,

@@ -151,6 +151,10 @@ class CeleryProcess(ChildProcess):
         command = [sys.executable, "-m", "celery", "-A", "celery_app", subcommand]
         super().__init__([*command, "--loglevel", "INFO", *options], settings)
 
+    def is_ready(self):
+        log = self.read_log()
+        return " ready." in log or "beat: Starting" in log
+
 
 def build_production_settings(settings, redis_url, mail_port=None):
     """Add what production requires to DATABASE_URL, SECRET_KEY and UPLOAD_DIRECTORY."""

@@ -1,9 +1,10 @@
 """Socket.IO handlers. Each client event is acknowledged with `{ok}` and, on failure, an error."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from functools import partial
 from typing import Any
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, current_app, request
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room, leave_room
@@ -48,6 +49,7 @@ def init_sockets(app: Flask, gateways: Gateways) -> None:
         manage_session=False,
         max_http_buffer_size=MAX_PACKET_BYTES,
     )
+    app.wsgi_app = _decline_compression(app.wsgi_app)  # type: ignore[assignment, method-assign]
     app.extensions["socket_monitor"] = SocketMonitor(app, socketio)
     socketio.on_event("connect", accept_connection)
     socketio.on_event("disconnect", remove_connection)
@@ -96,6 +98,16 @@ def leave_requested_room(connection: SocketConnection, payload: Any) -> Acknowle
 def send_message(connection: SocketConnection, payload: Any) -> Acknowledgement:
     message = messages.create_message(connection.actor, **SocketMessageSchema().load(payload))
     return {"message": MessageSchema().dump(message)}
+
+
+def _decline_compression(application: WSGIApplication) -> WSGIApplication:
+    """Ignore a client's offer of permessage-deflate, which nearly triples a socket's memory."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return handle_request
 
 
 def _handle_event(handler: Handler, payload: Any = None, *_ignored: Any) -> Acknowledgement:

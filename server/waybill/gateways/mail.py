@@ -2,12 +2,15 @@
 
 import smtplib
 import ssl
+import textwrap
 from typing import Protocol
 
 from flask import current_app
 from flask_mail import Connection, Mail, Message
 
 SMTP_TIMEOUT_SECONDS = 15
+# SMTP allows 998 bytes a line, and a character takes up to 4.
+MAX_LINE_LENGTH = 240
 
 
 class MailGateway(Protocol):
@@ -20,9 +23,13 @@ class SmtpMailGateway:
 
     def send(self, recipient: str, subject: str, body: str) -> None:
         mail = Mail(current_app)
-        single_line_subject = " ".join(subject.split())
+        message = Message(
+            subject=" ".join(subject.split()),
+            recipients=[recipient],
+            body="\n".join(textwrap.fill(line, MAX_LINE_LENGTH) for line in body.splitlines()),
+        )
         with _VerifiedConnection(mail) as connection:
-            connection.send(Message(single_line_subject, recipients=[recipient], body=body))
+            connection.send(message)
 
 
 class _VerifiedConnection(Connection):

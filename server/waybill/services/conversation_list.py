@@ -91,11 +91,11 @@ def _count_unread_messages(actor: Actor, conversation_ids: Sequence[str]) -> dic
         ConversationRead.account_id == actor.account_id,
     )
     rows = db.session.execute(
-        select(Conversation.id, unread_count)
+        select(Conversation.id, unread_count.label("unread_count"))
         .outerjoin(ConversationRead, is_own_marker)
         .where(Conversation.id.in_(conversation_ids))
     )
-    return {conversation_id: count for conversation_id, count in rows}
+    return {row.id: row.unread_count for row in rows}
 
 
 def _describe_conversations(

@@ -1,6 +1,5 @@
 """Validates and re-encodes photos. Pure CPU work: no database and no Flask context."""
 
-import struct
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -11,9 +10,6 @@ MAX_PHOTO_PIXELS = 40_000_000
 MAX_STORED_SIDE_PIXELS = 2048
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 85
-
-# Pillow's decoders raise any of these for a damaged file.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, struct.error)
 
 
 def encode_photo(content: bytes) -> bytes:
@@ -30,7 +26,8 @@ def encode_photo(content: bytes) -> bytes:
             field="file",
             details={"max_pixels": MAX_PHOTO_PIXELS},
         ) from error
-    except DECODING_ERRORS as error:
+    except Exception as error:
+        # Pillow has no common error type: a damaged file can even raise IndexError.
         raise RuleError(
             "photo_invalid", "file is not a complete JPEG, PNG or WebP image", field="file"
         ) from error
