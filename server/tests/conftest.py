@@ -1,6 +1,7 @@
 from functools import partial
 
 import pytest
+from flask import has_request_context
 from hypothesis import HealthCheck, settings
 
 from tests.support.client import ApiClient, create_bearer_client
@@ -12,6 +13,7 @@ from waybill.api.rate_limits import limiter
 from waybill.app import create_app
 from waybill.config import load_config
 from waybill.models import Role, db
+from waybill.services import transaction
 from waybill.services.sessions import create_session
 
 settings.register_profile(
@@ -100,6 +102,17 @@ def create_client(app):
         return client
 
     return create_signed_in_client
+
+
+@pytest.fixture
+def discard_request_writes(monkeypatch):
+    """Roll each request back in place of its commit, so that all start from the same rows."""
+    commit = transaction.commit_transaction
+
+    def end_transaction():
+        (transaction.rollback_transaction if has_request_context() else commit)()
+
+    monkeypatch.setattr(transaction, "commit_transaction", end_transaction)
 
 
 @pytest.fixture

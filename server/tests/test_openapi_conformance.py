@@ -20,12 +20,11 @@ from tests.support.sample_requests import (
     OPENAPI_DOCUMENT,
     OPERATIONS,
     build_request,
+    create_token,
     send_request,
 )
 from waybill.api.rate_limits import limiter
 from waybill.gateways.events import convert_to_json
-from waybill.services.sessions import create_session
-from waybill.services.transaction import run_in_transaction
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "15"))
 CHECKS = [
@@ -45,11 +44,8 @@ def sample_data(app):
 
 
 @pytest.fixture
-def token(operation_id, sample_data, agent):
-    if OPERATIONS[operation_id].takes_api_key:
-        return sample_data.api_key.key
-    account = agent if operation_id in ("createCompany", "updateAccount") else sample_data.operator
-    return run_in_transaction(lambda: create_session(account)).access_token
+def token(operation_id, sample_data):
+    return create_token(operation_id, sample_data)
 
 
 def mix_in_valid_values(case, request, random):
@@ -82,6 +78,7 @@ def test_response_to_a_valid_request_conforms(operation_id, app, sample_data, to
 
 
 @for_each_operation
+@pytest.mark.usefixtures("discard_request_writes")
 def test_responses_to_generated_requests_conform(operation_id, app, sample_data, token):
     operation = schema.find_operation_by_id(operation_id)
     cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)

@@ -2,9 +2,11 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import PASSWORD, PASSWORD_HASH, create_account
+from tests.support.processes import RedisProcess
 from waybill.services import passwords
 
 DEPOT_ADDRESS = "192.0.2.1"
+WRONG_CREDENTIALS = {"email": "ana@example.com", "password": "wrong"}
 
 
 @pytest.fixture(autouse=True)
@@ -68,6 +70,31 @@ def test_forwarded_address_is_ignored_without_a_trusted_proxy(sign_in, captain):
         sign_in(captain.email, headers={"X-Forwarded-For": f"198.51.100.{host}"})
 
     assert sign_in(captain.email).status_code == 429
+
+
+@pytest.mark.usefixtures("app")
+def test_address_comes_from_the_trusted_proxy_and_not_from_the_client(create_other_app):
+    client = create_other_app(TRUSTED_PROXY_COUNT="1").test_client()
+
+    def get_status(forwarded_for):
+        headers = {"X-Forwarded-For": forwarded_for}
+        return client.post("/auth/login", json=WRONG_CREDENTIALS, headers=headers).status_code
+
+    for host in range(10):
+        get_status(f"198.51.100.{host}, {DEPOT_ADDRESS}")
+
+    assert (get_status(DEPOT_ADDRESS), get_status("192.0.2.2")) == (429, 401)
+
+
+@pytest.mark.usefixtures("app")
+@pytest.mark.parametrize("outage", ["stopped", "suspended"])
+def test_limit_holds_during_a_redis_outage(create_other_app, outage):
+    with RedisProcess() as redis, getattr(redis, outage)():
+        client = create_other_app(REDIS_URL=redis.url).test_client()
+
+        responses = [client.post("/auth/login", json=WRONG_CREDENTIALS) for _ in range(11)]
+
+    assert [response.status_code for response in responses] == [401] * 10 + [429]
 
 
 def test_password_confirmations_share_one_limit(captain_client):

@@ -56,10 +56,12 @@ def test_authentication_takes_one_statement(captain_client, count_statements):
     assert len(statements) == 1
 
 
-def test_expired_access_token_is_refused(app, create_client, captain, monkeypatch):
-    monkeypatch.setitem(app.config, "ACCESS_TOKEN_SECONDS", -1)
+def test_access_token_in_use_expires_after_15_minutes(captain_client, monkeypatch):
+    assert captain_client.get("/me").status_code == 200
+    expiry_time = get_current_time() + timedelta(minutes=15)
+    monkeypatch.setattr("waybill.services.tokens.get_current_time", lambda: expiry_time)
 
-    assert get_error(create_client(captain).get("/me")) == (401, "token_expired")
+    assert get_error(captain_client.get("/me")) == (401, "token_expired")
 
 
 def test_unsigned_access_token_is_refused(client, captain_client):

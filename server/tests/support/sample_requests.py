@@ -5,9 +5,12 @@ from datetime import timedelta
 from io import BytesIO
 from uuid import uuid4
 
-from tests.support.factories import PASSWORD
+from tests.support.factories import PASSWORD, create_account
 from tests.support.photos import encode_image
+from waybill.models import Role
 from waybill.openapi import build_openapi_document
+from waybill.services.sessions import create_session
+from waybill.services.transaction import run_in_transaction
 
 STOP_FILE = b"name,offset_min\nCentral,0\nHarbour,30\n"
 BOOKING_FILE = b"external_reference,name,seat,from,to\nR1,Ana Silva,9,Central,Harbour\n"
@@ -46,7 +49,7 @@ class SampleRequest:
     file: bytes | None = None
 
 
-def get_path_values(data):
+def _get_path_values(data):
     return {
         "account_id": data.applicant.id,
         "api_key_id": data.api_key.api_key.id,
@@ -63,7 +66,7 @@ def get_path_values(data):
 
 def build_request(operation_id, data):
     request = _build_requests(data).get(operation_id, SampleRequest())
-    request.path_values = {**get_path_values(data), **request.path_values}
+    request.path_values = {**_get_path_values(data), **request.path_values}
     return request
 
 
@@ -76,6 +79,15 @@ def build_list_request(operation_id, data):
         if name not in ("company_id", "trip_id")
     }
     return request
+
+
+def create_token(operation_id, data):
+    """Return the bearer token of a caller who may use the operation."""
+    if OPERATIONS[operation_id].takes_api_key:
+        return data.api_key.key
+    needs_agent = operation_id in ("createCompany", "updateAccount")
+    account = create_account(None, Role.AGENT) if needs_agent else data.operator
+    return run_in_transaction(lambda: create_session(account)).access_token
 
 
 def send_request(client, operation_id, request):

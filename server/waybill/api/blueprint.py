@@ -40,6 +40,12 @@ class Blueprint(flask_smorest.Blueprint):
 
     ARGUMENTS_PARSER = ArgumentsParser()
 
+    def arguments(self, schema: Any, **options: Any) -> Callable[[View], View]:
+        # Given a class, webargs would instantiate it again for every request.
+        instance = schema() if isinstance(schema, type) else schema
+        decorator: Callable[[View], View] = super().arguments(instance, **options)
+        return decorator
+
     def route(self, rule: str, **options: Any) -> Callable[[View], View]:
         register_route = super().route(rule, **options)
 

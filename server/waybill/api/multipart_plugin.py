@@ -1,6 +1,6 @@
 from typing import Any
 
-from apispec import BasePlugin
+from apispec import APISpec, BasePlugin
 
 
 class MultipartFormPlugin(BasePlugin):
@@ -9,6 +9,9 @@ class MultipartFormPlugin(BasePlugin):
     flask-smorest puts only one location in the body. It emits the other as `formData`
     parameters, which are not valid OpenAPI 3.
     """
+
+    def init_spec(self, spec: APISpec) -> None:
+        self._components = spec.components
 
     def operation_helper(
         self, path: str | None = None, operations: dict[str, Any] | None = None, **kwargs: Any
@@ -20,7 +23,8 @@ class MultipartFormPlugin(BasePlugin):
                 continue
             operation["parameters"] = [item for item in parameters if item not in form_fields]
             [body] = operation["requestBody"]["content"].values()
-            schema = {"allOf": [body["schema"], _build_form_schema(form_fields)]}
+            schema_name = body["schema"]["$ref"].rpartition("/")[2]
+            schema = _add_fields(self._components.schemas[schema_name], form_fields)
             operation["requestBody"]["content"] = {"multipart/form-data": {"schema": schema}}
 
 
@@ -28,11 +32,11 @@ def _is_form_field(parameter: Any) -> bool:
     return isinstance(parameter, dict) and parameter["in"] == "formData"
 
 
-def _build_form_schema(form_fields: list[dict[str, Any]]) -> dict[str, Any]:
-    schema: dict[str, Any] = {
-        "type": "object",
-        "properties": {field["name"]: field["schema"] for field in form_fields},
+def _add_fields(schema: dict[str, Any], form_fields: list[dict[str, Any]]) -> dict[str, Any]:
+    properties = {field["name"]: field["schema"] for field in form_fields}
+    required_names = [field["name"] for field in form_fields if field["required"]]
+    return {
+        **schema,
+        "properties": {**schema["properties"], **properties},
+        "required": [*schema.get("required", []), *required_names],
     }
-    if required_names := [field["name"] for field in form_fields if field["required"]]:
-        schema["required"] = required_names
-    return schema
