@@ -11,6 +11,7 @@ from tests.support.factories import PASSWORD
 from waybill.clock import get_current_time
 from waybill.config import MAX_JSON_BODY_BYTES
 from waybill.logs import LogFormatter
+from waybill.models import db
 from waybill.services import buses
 
 BUS = {"plate": "AB 123", "model": "Volvo 9700", "seats": 40}
@@ -75,6 +76,26 @@ def test_chunked_body_above_the_limit_is_refused(operator_client):
     )
 
     assert get_error(response) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize(
+    ("path", "content_type", "body"),
+    [
+        ("/buses", "application/json", b"{}"),
+        ("/uploads", "multipart/form-data; boundary=x", b"--x--\r\n"),
+    ],
+)
+def test_no_connection_is_held_while_a_body_arrives(operator_client, path, content_type, body):
+    connection_counts = []
+
+    class RecordingStream(io.BytesIO):
+        def readinto(self, buffer):
+            connection_counts.append(db.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    operator_client.post(path, input_stream=RecordingStream(body), content_type=content_type)
+
+    assert set(connection_counts) == {0}
 
 
 def test_error_response_carries_the_server_time(client):

@@ -4,6 +4,8 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.pool import NullPool
 
 from tests.support.factories import count_rows
+from tests.support.photos import encode_image, upload_photo
+from waybill.config import MAX_JSON_BODY_BYTES
 from waybill.models import Company, db
 from waybill.services.errors import RuleError
 from waybill.services.transaction import (
@@ -76,12 +78,23 @@ def test_attempts_are_bounded(company):
     assert len(attempts) == MAX_ATTEMPT_COUNT
 
 
-def test_request_succeeds_after_the_database_closed_every_connection(operator_client):
+def close_all_connections():
     execute_elsewhere(
         "SELECT count(pg_terminate_backend(pid, 5000)) FROM pg_stat_activity"
         " WHERE datname = current_database() AND pid <> pg_backend_pid()"
     )
 
+
+def test_request_succeeds_after_the_database_closed_every_connection(operator_client):
+    close_all_connections()
+
     response = operator_client.post("/buses", json={"plate": "A 1", "model": "Volvo", "seats": 9})
 
     assert response.status_code == 201
+
+
+def test_repeated_attempt_accepts_an_upload_above_the_json_limit(operator_client, operator):
+    photo = encode_image() + bytes(2 * MAX_JSON_BODY_BYTES)
+    close_all_connections()
+
+    assert upload_photo(operator_client, f"support_{operator.id}", photo).status_code == 201

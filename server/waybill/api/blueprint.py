@@ -12,7 +12,7 @@ from werkzeug.exceptions import BadRequest
 
 from waybill.services.errors import UnauthorizedError
 from waybill.services.sessions import authenticate_access_token
-from waybill.services.transaction import run_in_transaction
+from waybill.services.transaction import release_connection, run_in_transaction
 
 SECURITY_SCHEMES = {
     "accessToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
@@ -24,10 +24,6 @@ View = Callable[..., Any]
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Any) -> Any:
-        if req.content_length is None:
-            # Werkzeug truncates a chunked body at the limit, and raises 413 only at the next read.
-            req.get_data()
-            req.stream.read(1)
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError):
@@ -87,12 +83,17 @@ def document_security(scheme_name: str) -> Callable[[View], View]:
 
 
 def limit_body(max_bytes: int) -> Callable[[View], View]:
-    """Replace the default request body limit. It goes above the `arguments` decorators."""
+    """Receive a multipart body of up to `max_bytes`. It goes above the `arguments` decorators."""
 
     def decorate(view: View) -> View:
         @wraps(view)
         def limited_view(*args: Any, **kwargs: Any) -> Any:
             request.max_content_length = max_bytes
+            # A slow upload must not hold the database connection that authenticated it.
+            release_connection()
+            for file in request.files.values():
+                # An earlier attempt of the transaction may have read the file.
+                file.stream.seek(0)
             return view(*args, **kwargs)
 
         return limited_view
@@ -103,16 +104,16 @@ def limit_body(max_bytes: int) -> Callable[[View], View]:
 def _wrap_in_transaction(view: View) -> View:
     @wraps(view)
     def transactional_view(**path_arguments: Any) -> Any:
-        is_first_attempt = True
-
-        def run_view() -> Any:
-            nonlocal is_first_attempt
-            if not is_first_attempt:
-                for file in request.files.values():
-                    file.stream.seek(0)
-            is_first_attempt = False
-            return view(**path_arguments)
-
-        return run_in_transaction(run_view)
+        if request.is_json:
+            _receive_json_body()
+        return run_in_transaction(lambda: view(**path_arguments))
 
     return transactional_view
+
+
+def _receive_json_body() -> None:
+    """Buffer the body before the transaction, so that a slow sender holds no connection."""
+    request.get_data()
+    if request.content_length is None:
+        # Werkzeug truncates a chunked body at the limit, and raises 413 only at the next read.
+        request.stream.read(1)
