@@ -16,22 +16,30 @@ const CHANGE_SUBJECTS = {
   route: 'Route',
 };
 
+const STOPS_CHANGE = {
+  headline: 'Stops changed',
+  detail: 'Check the new stops and times.',
+  sentence: 'The stops changed too.',
+};
+
 function describeChange(change) {
   const subject = CHANGE_SUBJECTS[change.field];
-  if (!subject) return { headline: 'Stops changed', detail: 'Check the new stops and times.' };
+  if (!subject) return STOPS_CHANGE;
 
   const isTime = change.field.endsWith('_at');
   const { from, to } = isTime ? formatTimeChange(change) : change;
+  const action = `${subject} ${isTime ? 'moved' : 'changed'}`;
   return {
-    headline: `${subject} ${isTime ? 'moved' : 'changed'} to ${to}`,
+    headline: `${action} to ${to}`,
     detail: `It was ${from}.`,
+    sentence: `${action} from ${from} to ${to}.`,
   };
 }
 
 function describeScheduleChange({ changes }) {
   const [first, ...others] = changes.map(describeChange);
-  const otherSentences = others.map(({ headline, detail }) => `${headline}. ${detail}`);
-  return { title: first.headline, body: [first.detail, ...otherSentences].join(' ') };
+  const sentences = [first.detail, ...others.map(({ sentence }) => sentence)];
+  return { title: first.headline, body: sentences.join(' ') };
 }
 
 function describeAssignment({ change, depart_at, bus_plate, trip_count }) {

@@ -15,7 +15,7 @@ test('a schedule change gives the old and the new value of each field', () => {
   );
   expect(description).toMatchObject({
     title: 'Departure moved to 21:30',
-    body: 'It was 21:00. Bus changed to WB 2. It was WB 1.',
+    body: 'It was 21:00. Bus changed from WB 1 to WB 2.',
   });
 });
 

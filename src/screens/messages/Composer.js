@@ -41,6 +41,7 @@ export function Composer({ onSendText, onAddPhoto }) {
         />
         <TextInput
           multiline
+          rows={draft ? undefined : 1}
           aria-label="Message"
           placeholder="Message"
           placeholderTextColor={colors.textMuted}

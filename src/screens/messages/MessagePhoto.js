@@ -18,7 +18,7 @@ export function MessagePhoto({ message, contentFit }) {
       {status === 'failed' && <AppText variant="caption">Photo could not be loaded</AppText>}
       <Image
         source={source}
-        alt={`Photo from ${message.author_name}`}
+        accessibilityLabel={`Photo from ${message.author_name}`}
         contentFit={contentFit}
         cachePolicy="memory"
         onLoad={() => setStatus('loaded')}

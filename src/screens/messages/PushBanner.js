@@ -70,8 +70,8 @@ export function PushBanner() {
 const styles = StyleSheet.create({
   area: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: spacing.xs,
+    right: spacing.xs,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
