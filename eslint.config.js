@@ -145,6 +145,11 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'react-native', importNames: ['Alert'], message: 'Use useConfirm or useSnackbar.' },
+        {
+          name: 'react-native-paper',
+          importNames: ['MD2DarkTheme', 'MD2LightTheme', 'MD3DarkTheme', 'MD3LightTheme'],
+          message: "Paper's Babel plugin cannot map it and bundles all of Paper. Use DefaultTheme.",
+        },
       ],
     },
   },

@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { ListRow } from '../../src/components/ListRow';
 import { SectionLabel } from '../../src/components/SectionLabel';
 import { Stack } from '../../src/components/Stack';
+import { spacing } from '../../src/styles/tokens';
 import { ROLES } from '../../src/utils/labels';
 import { joinDetails } from '../../src/utils/text';
 import demoAccounts from '../demo-accounts.json';
@@ -10,7 +13,7 @@ const ROLE_ICONS = { captain: 'bus-outline', operator: 'grid-outline', agent: 'h
 /** One-tap sign-in for each demo account. */
 export function DemoAccounts({ onSelect }) {
   return (
-    <Stack gap={0}>
+    <Stack gap={0} style={styles.list}>
       <SectionLabel label="Demo accounts" />
       {demoAccounts.map(({ name, role, email, password }) => (
         <ListRow
@@ -24,3 +27,7 @@ export function DemoAccounts({ onSelect }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { marginTop: spacing.lg },
+});

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { enableScreens } from 'react-native-screens';
 
 import { appState } from '../../../src/services/device/appState';
 import { locale } from '../../../src/services/device/locale';
@@ -28,6 +29,8 @@ const network = {
 
 /** The counterpart of `createDeviceServices` for the browser preview. */
 export function createBrowserServices(apiUrl) {
+  // As on a phone, inactive screens are then hidden.
+  enableScreens();
   installQrDecoder();
   return {
     apiUrl,

@@ -8,12 +8,17 @@ const STOP_NAMES = [
   'आलप्पुझा बस अड्डा',
 ];
 
+const STOP_COORDINATES = [
+  { lat: 8.4875, lon: 76.9525 },
+  { lat: 8.8911, lon: 76.5852 },
+];
+
 /** Creates a trip of a 90-seat bus on a 40-stop route with long and non-Latin names. */
 export async function createLongTrip(company, fields) {
   const stops = Array.from({ length: 40 }, (_, index) => ({
     name: STOP_NAMES[index] ?? `Milestone ${index * 10}`,
     offset_min: index * 17,
-    ...(index < 2 && { lat: 8.4875 + index * 0.4, lon: 76.9525 - index * 0.35 }),
+    ...STOP_COORDINATES[index],
   }));
   return company.createTrip({
     route: await company.createRoute({ name: LONG_ROUTE_NAME, stops }),

@@ -47,7 +47,7 @@ const LIBRARY_NOTICES = [
   // React Navigation's stack reads this deprecated module when it is imported.
   /^InteractionManager has been deprecated/,
   // Its transitions end on a timer of the preset's Animated mock, which no test can wrap in `act`.
-  /not wrapped in act.* StackView$/s,
+  /not wrapped in act.* (StackView|Animated\(\w+\))$/s,
 ];
 for (const level of ['warn', 'error']) {
   const logMessage = console[level];

@@ -1,4 +1,5 @@
 import { createAppStore, startApp } from '../../../src/store';
+import { api } from '../../../src/store/api';
 import { retryNow } from '../../../src/store/connection/connectionMonitor';
 import { selectConflicts, selectPendingActions } from '../../../src/store/queue/queueSelectors';
 import { signIn } from '../../../src/store/session/accountActions';
@@ -31,7 +32,8 @@ function startProcess(services) {
 
   const store = createAppStore({
     ...services,
-    fetch: (url, init) => (isAlive ? services.fetch(url, init) : Promise.reject(new Error('Killed'))),
+    fetch: (url, init) =>
+      isAlive ? services.fetch(url, init) : Promise.reject(new Error('Killed')),
     storage: guardStorage(services.storage),
     secureStorage: guardStorage(services.secureStorage),
   });
@@ -41,6 +43,7 @@ function startProcess(services) {
     kill() {
       isAlive = false;
       stopApp();
+      store.dispatch(api.util.resetApiState());
     },
   };
 }

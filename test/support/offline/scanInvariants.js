@@ -32,7 +32,9 @@ async function checkConflicts({ company, trip, isTripCancelled }, rows) {
   const captainReasons = await readConflictReasons(company.captain, trip);
   const operatorReasons = await readConflictReasons(company.operator, trip);
   const offlineRows = rows.filter((row) => row.is_offline);
-  const falseGreens = offlineRows.filter((r) => r.device_result === 'valid' && r.result !== 'valid');
+  const falseGreens = offlineRows.filter(
+    (r) => r.device_result === 'valid' && r.result !== 'valid',
+  );
   const falseReds = offlineRows.filter((r) => r.device_result !== 'valid' && r.result === 'valid');
 
   expect(countEqual(captainReasons, 'boarded_but_rejected')).toBe(falseGreens.length);

@@ -80,6 +80,8 @@ export function setUpOfflineSuite(serverSettings) {
 /** Shifts the clock that the app reads. Returns the function that restores it. */
 export function shiftDeviceClock(minuteCount) {
   const getRealTime = Date.now;
-  const spy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + minuteCount * 60_000);
+  const spy = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => getRealTime() + minuteCount * 60_000);
   return () => spy.mockRestore();
 }
