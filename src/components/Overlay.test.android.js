@@ -1,47 +1,59 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 
 import { renderComponent } from '../../test/support/jest/render';
-import { AppText } from './AppText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { useConfirm } from '../hooks/useConfirm';
+import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-function pressBackButton() {
-  DeviceEventEmitter.emit('hardwareBackPress');
+function PassengerActions() {
+  const confirm = useConfirm();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Open seat" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Seat 3" onDismiss={() => setIsOpen(false)}>
+          <Button label="Undo" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />
+        </Sheet>
+      )}
+    </>
+  );
 }
 
-test('the back button dismisses a sheet', async () => {
-  const onDismiss = jest.fn();
-  await renderComponent(<Sheet title="Seat 3" onDismiss={onDismiss} />);
+async function openSheet() {
+  const app = await renderComponent(<PassengerActions />);
+  await userEvent.press(screen.getByRole('button', { name: 'Open seat' }));
+  await screen.findByText('Seat 3');
+  return app;
+}
 
-  pressBackButton();
+function pressBackButton() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
 
-  expect(onDismiss).toHaveBeenCalledTimes(1);
+test('the back button dismisses a sheet and stays on the screen', async () => {
+  const { getCurrentRoute } = await openSheet();
+
+  await pressBackButton();
+
+  expect(screen.queryByText('Seat 3')).toBeNull();
+  expect(getCurrentRoute().name).toBe('UnderTest');
 });
 
 test('the back button cancels a dialog and leaves the sheet under it open', async () => {
-  const onDismiss = jest.fn();
-  const onCancel = jest.fn();
-  await renderComponent(
-    <>
-      <Sheet title="Seat 3" onDismiss={onDismiss} />
-      <ConfirmDialog title="Undo boarding?" confirmLabel="Undo" onCancel={onCancel} />
-    </>,
-  );
+  await openSheet();
+  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await screen.findByText('Sure?');
 
-  pressBackButton();
+  await pressBackButton();
 
-  expect(onCancel).toHaveBeenCalledTimes(1);
-  expect(onDismiss).not.toHaveBeenCalled();
+  expect(screen.queryByText('Sure?')).toBeNull();
+  expect(screen.getByText('Seat 3')).toBeOnTheScreen();
 });
 
 test('a screen reader cannot reach the screen behind a sheet', async () => {
-  await renderComponent(
-    <>
-      <AppText>Passenger list</AppText>
-      <Sheet title="Seat 3" onDismiss={jest.fn()} />
-    </>,
-  );
-
-  expect(screen.queryByText('Passenger list')).toBeNull();
+  await openSheet();
+  expect(screen.queryByRole('button', { name: 'Open seat' })).toBeNull();
 });
