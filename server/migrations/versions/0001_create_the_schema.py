@@ -454,6 +454,7 @@ def upgrade():
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column(
             "kind",
             sa.Enum(
@@ -481,6 +482,9 @@ def upgrade():
             ["account_id"], ["accounts.id"], name=op.f("fk_notifications_account_id")
         ),
         sa.ForeignKeyConstraint(
+            ["actor_id"], ["accounts.id"], name=op.f("fk_notifications_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["trip_id"], ["trips.id"], name=op.f("fk_notifications_trip_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
@@ -490,6 +494,14 @@ def upgrade():
         "notifications",
         ["account_id", "at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_notifications_actor_id",
+        "notifications",
+        ["actor_id"],
+        unique=False,
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+        sqlite_where=sa.text("actor_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_notifications_trip_id_at_id"),
