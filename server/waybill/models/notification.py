@@ -18,9 +18,12 @@ class Notification(UuidPrimaryKey, Base):
         Index(None, "account_id", "at", "id"),
         Index(None, "trip_id", "at", "id"),
         create_partial_index("ix_notifications_unread", "account_id", where="read_at IS NULL"),
+        create_partial_index("ix_notifications_actor_id", "actor_id", where="actor_id IS NOT NULL"),
     )
 
     account_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("accounts.id"))
+    # The account whose name `data` quotes, so that deleting the account can erase the name.
+    actor_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("accounts.id"))
     kind: Mapped[NotificationKind]
     trip_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("trips.id", ondelete="SET NULL"))
     title: Mapped[str]
@@ -29,7 +32,7 @@ class Notification(UuidPrimaryKey, Base):
     at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]
 
-    account: Mapped[Account] = relationship()
+    account: Mapped[Account] = relationship(foreign_keys=[account_id])
     trip: Mapped[Trip | None] = relationship()
 
     @property
