@@ -144,6 +144,7 @@ def test_workbook_times_past_midnight_are_read():
     [
         (["6:00", "", "7:00"], [0, None, 60], (3, "missing_time")),
         (["6:00", "on request", "7:00"], [0, None, 60], (3, "invalid_time")),
+        (["0", "1,270", "1300"], [0, None, 1300], (3, "invalid_time")),
         (["6:12", "6:05", "7:00"], [0, -7, 48], (3, "decreasing_time")),
         (["", "6:05", "7:00"], [0, None, None], (2, "missing_first_time")),
     ],
@@ -159,6 +160,7 @@ def test_faulty_time_is_reported_on_its_row(times, expected_offsets, expected_er
     ("row", "expected_code"),
     [
         (",5,1,2", "missing_name"),
+        ("Total,5,,", "total_row"),
         ("Airport,5,91,2", "invalid_coordinates"),
         ("Airport,5,1,", "invalid_coordinates"),
         ("Airport,5,1,2,3", "extra_cells"),

@@ -7,12 +7,12 @@ from uuid import UUID
 
 from waybill.models import Booking, BookingState, Stop
 from waybill.models.base import MAX_NAME_LENGTH
+from waybill.models.booking import MAX_PHONE_LENGTH
 from waybill.models.bus import MAX_SEAT_COUNT
 from waybill.models.search_text import normalize_search_text
 from waybill.services.errors import RuleError
 from waybill.services.imports.values import parse_integer
 
-MAX_PHONE_LENGTH = 30
 CANCELLED_STATUSES = {"cancelled", "canceled", "cancel", "refunded", "void", "voided"}
 CONFIRMED_STATUSES = {"", "confirmed", "booked", "active", "paid", "valid", "ok", "unchecked"}
 REQUIRED_FOR_NEW_BOOKING = ("passenger_name", "seat")

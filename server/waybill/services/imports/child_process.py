@@ -23,7 +23,7 @@ from waybill.services.imports.tables import ImportOptions
 
 Result = TypeVar("Result")
 
-LOWEST_PRIORITY = 19
+NICENESS = 10
 OUT_OF_MEMORY_EXIT_CODE = 3
 # Native code aborts when an allocation fails.
 OUT_OF_MEMORY_RETURN_CODES = (OUT_OF_MEMORY_EXIT_CODE, -signal.SIGABRT)
@@ -65,7 +65,7 @@ def _build_resource_error(limit: str) -> RuleError:
 
 
 def _serve_request() -> None:
-    os.nice(LOWEST_PRIORITY)
+    os.nice(NICENESS)
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     if sys.platform == "linux":  # macOS rejects an address space limit this low.
         resource.setrlimit(resource.RLIMIT_AS, (MAX_READER_MEMORY_BYTES, MAX_READER_MEMORY_BYTES))

@@ -13,6 +13,8 @@ from waybill.services.imports.tables import ImportOptions, Table, collect_rows
 # The comma is last, so that it loses a tie: it also occurs in names and in decimal numbers.
 DELIMITERS = "\t;|,"
 SAMPLE_LENGTH = 64 * 1024
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f]")
+MAX_CONTROL_SHARE = 0.05
 # How PDF, XML, HTML, JSON, RTF, PNG, JPEG, GIF, HEIC and gzip files begin.
 OTHER_FORMAT_SIGNATURE = re.compile(
     rb"""\s*(%PDF|<[?!a-zA-Z]|\{\s*["\\]|\[\s*[\[{"])|\x89PNG|\xff\xd8\xff|GIF8|....ftyp|\x1f\x8b"""
@@ -22,12 +24,12 @@ OTHER_FORMAT_SIGNATURE = re.compile(
 def read_csv(content: bytes, options: ImportOptions) -> Table:
     if OTHER_FORMAT_SIGNATURE.match(content):
         raise RuleError("import_not_a_table", "file is a document or an image", field="file")
-    decoded = decode_text(content, options.encoding)
-    text = str(decoded)
-    if "\0" in text.rstrip("\0"):
+    text, encoding = decode_text(content, options.encoding)
+    sample = text[:SAMPLE_LENGTH]
+    if len(CONTROL_CHARACTER.findall(sample)) > MAX_CONTROL_SHARE * len(sample):
         raise RuleError("import_not_a_table", "file holds binary data", field="file")
-    records = _parse_records(text, detect_delimiter(text[:SAMPLE_LENGTH]))
-    return Table(format="csv", rows=collect_rows(records), encoding=decoded.encoding)
+    records = _parse_records(text, detect_delimiter(sample))
+    return Table(format="csv", rows=collect_rows(records), encoding=encoding)
 
 
 def detect_delimiter(sample: str) -> str:

@@ -1,6 +1,9 @@
 """Decodes the bytes of a text file."""
 
-from charset_normalizer import CharsetMatch, from_bytes
+import math
+from typing import NamedTuple
+
+from charset_normalizer import from_bytes
 
 from waybill.services.errors import RuleError
 
@@ -13,15 +16,22 @@ DETECTED_ENCODINGS = [
 ENCODINGS = [*DETECTED_ENCODINGS, "cp1250", "cp1254", "cp1257", "cp1258", "cp850", "mac_roman"]
 
 # The default threshold is made for prose, and rejects short tables of names and numbers.
-MESS_THRESHOLD = 1.0
+MESS_THRESHOLD = 0.5
 
 
-def decode_text(content: bytes, encoding: str | None) -> CharsetMatch:
+class DecodedText(NamedTuple):
+    text: str
+    encoding: str
+
+
+def decode_text(content: bytes, encoding: str | None) -> DecodedText:
     """Decode `content` as `encoding`, or as the likeliest of DETECTED_ENCODINGS if it is None."""
-    candidates = [encoding] if encoding else DETECTED_ENCODINGS
-    match = from_bytes(content, cp_isolation=candidates, threshold=MESS_THRESHOLD).best()
+    # The library settles on plausible UTF-8 only after it has tried ASCII.
+    candidates = [encoding] if encoding else ["ascii", *DETECTED_ENCODINGS]
+    threshold = math.inf if encoding else MESS_THRESHOLD
+    match = from_bytes(content, cp_isolation=candidates, threshold=threshold).best()
     if match is not None:
-        return match
+        return DecodedText(str(match), "utf_8" if match.encoding == "ascii" else match.encoding)
     if encoding:
         raise RuleError(
             "import_wrong_encoding", f"file is not valid {encoding} text", field="encoding"

@@ -4,10 +4,12 @@ from dataclasses import dataclass, field
 
 from waybill.services.imports.file_reader import read_table
 from waybill.services.imports.header_names import MINUTES_HEADER_NAMES, STOP_HEADER_NAMES
-from waybill.services.imports.layout import Layout, Record, map_table
+from waybill.services.imports.layout import Layout, Record, map_table, normalize_name
 from waybill.services.imports.offsets import Offset, compute_offsets, detect_time_format
 from waybill.services.imports.tables import ImportOptions
 from waybill.services.imports.values import parse_coordinate, parse_number
+
+TOTAL_LABELS = {"total", "totals", "grandtotal", "sum"}
 
 
 @dataclass(frozen=True)
@@ -100,6 +102,8 @@ def _find_errors(record: Record, stop: ImportedStop) -> list[StopError]:
         errors.append(StopError(record.row, "extra_cells"))
     if not stop.name:
         errors.append(StopError(record.row, "missing_name"))
+    if normalize_name(stop.name) in TOTAL_LABELS:
+        errors.append(StopError(record.row, "total_row"))
     coordinates = " / ".join(filter(None, [record.values["lat"], record.values["lon"]]))
     if coordinates and stop.lat is None:
         errors.append(StopError(record.row, "invalid_coordinates", {"value": coordinates}))

@@ -4,6 +4,7 @@ import re
 import unicodedata
 
 NUMBER = re.compile(r"[+-]?(\d{1,12}([.,]\d*)?|[.,]\d+)(e[+-]?\d{1,2})?")
+THOUSANDS_OR_DECIMALS = re.compile(r"[1-9][.,]\d{3}")
 COORDINATE = re.compile(r"(?P<prefix>[nsew])? ?(?P<number>.+?) ?°? ?(?P<suffix>[nsew])?")
 DURATION = re.compile(
     r"\+? ?((?P<hours>[\d.,]+) ?(h|hrs?|hours?) ?)?"
@@ -46,7 +47,11 @@ def parse_coordinate(text: str, max_degrees: int) -> float | None:
 
 
 def parse_duration_seconds(text: str) -> float | None:
-    """Parse minutes, such as `90`, `90 min` or `1 h 30`."""
+    """Parse minutes, such as `90`, `90 min` or `1 h 30`. `1,270` is ambiguous and unreadable."""
+    if THOUSANDS_OR_DECIMALS.fullmatch(text):
+        return None
+    if (bare_minutes := parse_number(text)) is not None:
+        return bare_minutes * 60
     match = DURATION.fullmatch(_normalize_value(text))
     if match is None or not (match["hours"] or match["minutes"]):
         return None

@@ -5,14 +5,14 @@ import { IconTile } from '../../../components/IconTile';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { formatDate, formatTimeOrDateTime } from '../../../utils/time';
+import { formatDate, formatDateTime } from '../../../utils/time';
 
-function formatUsage({ revoked_at, last_used_at }, now) {
-  if (revoked_at) return `Revoked ${formatTimeOrDateTime(revoked_at, now)}`;
-  return last_used_at ? `Last used ${formatTimeOrDateTime(last_used_at, now)}` : 'Not used yet';
+function formatUsage({ revoked_at, last_used_at }) {
+  if (revoked_at) return `Revoked ${formatDateTime(revoked_at)}`;
+  return last_used_at ? `Last used ${formatDateTime(last_used_at)}` : 'Not used yet';
 }
 
-export function ApiKeyCard({ apiKey, now, onRevoke }) {
+export function ApiKeyCard({ apiKey, onRevoke }) {
   const isActive = apiKey.revoked_at === null;
   const tone = isActive ? 'success' : 'neutral';
   return (
@@ -27,7 +27,7 @@ export function ApiKeyCard({ apiKey, now, onRevoke }) {
       </Row>
       <Row>
         <Stack fill gap={2}>
-          <AppText variant="bodySmall">{formatUsage(apiKey, now)}</AppText>
+          <AppText variant="bodySmall">{formatUsage(apiKey)}</AppText>
           <AppText variant="caption">
             {`Created ${formatDate(apiKey.created_at)} by ${apiKey.created_by_name}`}
           </AppText>

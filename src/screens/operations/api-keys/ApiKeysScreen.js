@@ -6,7 +6,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useConfirm } from '../../../hooks/useConfirm';
-import { useNow } from '../../../hooks/useNow';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { api } from '../../../store/api';
@@ -21,7 +20,6 @@ export default function ApiKeysScreen() {
   const [revokeApiKey] = api.useRevokeApiKeyMutation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const now = useNow();
   const [isCreating, setIsCreating] = useState(false);
   const [createdKey, setCreatedKey] = useState(null);
 
@@ -52,9 +50,8 @@ export default function ApiKeysScreen() {
     >
       <PagedList
         list={list}
-        extraData={now}
         renderItem={({ item }) => (
-          <ApiKeyCard apiKey={item} now={now} onRevoke={() => confirmRevocation(item)} />
+          <ApiKeyCard apiKey={item} onRevoke={() => confirmRevocation(item)} />
         )}
         empty={
           <EmptyState

@@ -8,6 +8,10 @@ import { joinDetails, pluralize } from '../../../utils/text';
 import { BOOKING_ACTIONS } from './bookingActions';
 import { FIELD_LABELS, getRowErrorMessage } from './importMessages';
 
+function formatChange({ field, previous_value, value }) {
+  return `${FIELD_LABELS[field]}: ${previous_value ?? 'none'} → ${value}`;
+}
+
 export function BookingImportRow({ row }) {
   const { label, tone } = BOOKING_ACTIONS[row.action];
   const journey = joinDetails(
@@ -36,11 +40,11 @@ export function BookingImportRow({ row }) {
       ) : (
         journey !== '' && <AppText variant="caption">{journey}</AppText>
       )}
-      {row.changes.map(({ field, previous_value, value }) => (
-        <AppText key={field} variant="bodySmall" color="info">
-          {`${FIELD_LABELS[field]}: ${previous_value ?? 'none'} → ${value}`}
+      {row.changes.length > 0 && (
+        <AppText variant="bodySmall" color="info">
+          {row.changes.map(formatChange).join('\n')}
         </AppText>
-      ))}
+      )}
     </Card>
   );
 }

@@ -19,6 +19,10 @@ export function ReadingSettings({ preview, fieldNames, onChange }) {
   if (fileSettings.length === 0) return null;
 
   const isEncodingUncertain = preview.encoding?.startsWith('utf') === false;
+  const summaryLines = [
+    joinDetails(...fileSettings.map(getSelectedLabel)),
+    describeUnusedColumns(preview),
+  ];
   const renderPicker = (setting, style) => (
     <SettingPicker
       key={setting.name}
@@ -40,10 +44,7 @@ export function ReadingSettings({ preview, fieldNames, onChange }) {
           icon="options-outline"
           tone="neutral"
           title={columnSettings.length > 0 ? 'Columns and format' : 'Text encoding'}
-          caption={joinDetails(
-            ...fileSettings.map(getSelectedLabel),
-            describeUnusedColumns(preview),
-          )}
+          caption={summaryLines.filter(Boolean).join('\n')}
           trailing={
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
           }

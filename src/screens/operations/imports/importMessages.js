@@ -73,6 +73,7 @@ const quote = (value) => `“${value}”`;
 const ROW_MESSAGES = {
   extra_cells: () => 'More values than the header has columns. Look for a stray separator.',
   missing_name: () => 'No stop name',
+  total_row: () => 'This looks like a total. Remove it in the editor if it is not a stop.',
   missing_time: () => 'No time',
   missing_first_time: () => 'No readable time, so the other stops’ minutes cannot be worked out',
   invalid_time: ({ value }) => `${quote(value)} is not a time`,

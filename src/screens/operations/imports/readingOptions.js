@@ -41,7 +41,7 @@ function getColumnSettings(preview, fieldNames) {
       name: `${fieldName}_column`,
       label: FIELD_LABELS[fieldName],
       value: preview.columns[fieldName],
-      placeholder: isMissing ? 'Choose a column' : 'Not used',
+      placeholder: isMissing ? 'Choose' : 'Not used',
       isMissing,
       options: [...columnOptions, { value: NO_COLUMN, label: 'Not used' }],
     };
@@ -51,11 +51,11 @@ function getColumnSettings(preview, fieldNames) {
 function getFirstRowSetting(preview) {
   return {
     name: 'first_row',
-    label: 'Starts at',
+    label: 'Start of the list',
     value: preview.first_row,
     options: preview.leading_rows.map(({ number, cells }) => ({
       value: number,
-      label: `Row ${number}`,
+      label: `From row ${number}`,
       caption: joinDetails(...cells),
     })),
   };
