@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   },
   node: { width: 12, height: 12, borderRadius: 6, borderWidth: 2, borderColor: colors.accent },
   filled: { backgroundColor: colors.accent },
-  rail: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.border },
+  rail: { flexGrow: 1, minHeight: 16, width: 2, marginVertical: 2, backgroundColor: colors.border },
   text: { paddingLeft: spacing.xs },
   textAboveNext: { paddingBottom: spacing.md },
 });

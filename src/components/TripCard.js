@@ -68,7 +68,7 @@ function TripSummary({ trip, now, isStaff }) {
           <AppText variant="caption">{formatDepartureHint(trip, now)}</AppText>
         </Stack>
         <Stack gap={2} style={styles.route}>
-          <AppText numberOfLines={2}>{trip.route_name}</AppText>
+          <AppText numberOfLines={3}>{trip.route_name}</AppText>
           <AppText variant="caption" numberOfLines={2}>
             {`${trip.bus.plate} · `}
             {isStaff ? <CaptainName trip={trip} /> : pluralize(trip.stop_count, 'stop')}

@@ -31,6 +31,6 @@ test('reads the attention reasons and the latest note to staff', () => {
   renderCard({ attention, latest_note: buildNote(buildTrip()) }, { isStaff: true });
 
   expect(screen.getByRole('button')).toHaveAccessibleName(
-    /Arjun Das, Scheduled, Not seen yet, Scan conflict, 0 of 0 boarded, Delay: Held up/,
+    /Arjun Das, Scheduled, Unseen by captain, Scan conflict, 0 of 0 boarded, Delay: Held up/,
   );
 });

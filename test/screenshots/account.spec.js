@@ -38,7 +38,7 @@ test('Awaiting approval', async ({ company, openApp, seed }) => {
   const account = await company.createAccount({ name: LONG_NAME, status: 'pending' });
   const device = await openApp(account);
   await device.capture('awaiting-approval');
-  await pressAndCapture(device, 'Refresh', 'Not approved yet', 'awaiting-approval-checked');
+  await pressAndCapture(device, 'Refresh', 'Status checked at', 'awaiting-approval-checked');
   await (await seed.getAgent()).request('PATCH', `/accounts/${account.id}`, { status: 'rejected' });
   await pressAndCapture(device, 'Refresh', 'Rejected', 'awaiting-approval-rejected');
 });

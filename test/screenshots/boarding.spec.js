@@ -5,6 +5,7 @@ import { createBoardingTrip, createSoldOutTrip } from '../support/e2e/captainDat
 import {
   captureWhenShown,
   checkBookingCode,
+  dismissPushBanner,
   getButton,
   openScanner,
   openTrip,
@@ -12,9 +13,23 @@ import {
 } from '../support/e2e/captainScreens';
 import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
 
+const A4_CONTENT_SIZE = { width: 696, height: 1024 };
+
 async function checkAndCapture(device, text, expectedText, name) {
   await checkBookingCode(device.page, text);
   await captureWhenShown(device, expectedText, name);
+}
+
+async function capturePrintedList({ page, getStandInCalls }) {
+  await getButton(page, 'Print or share').click();
+  await getButton(page, 'Print').click();
+  const [html] = await getStandInCalls('print');
+  const printPage = await page.context().newPage();
+  await printPage.setViewportSize(A4_CONTENT_SIZE);
+  await printPage.emulateMedia({ media: 'print', colorScheme: 'light' });
+  await printPage.setContent(html);
+  await printPage.screenshot({ path: 'screenshots/passenger-list-printed.png' });
+  await printPage.close();
 }
 
 const cancelBooking = (company, booking) =>
@@ -38,11 +53,16 @@ test('Passenger list', async ({ company, openApp }) => {
   await getButton(page, /^Seat 1, /).click();
   await expect(getButton(page, 'No-show')).toBeEnabled();
   await device.goOffline();
-  await pressAndCapture(device, 'Board', 'Offline-validated', 'passenger-list-offline');
+  await getButton(page, 'Board').click();
+  await expect(page.getByText('Meera Nair boarded')).toBeVisible();
+  await expect(page.getByText('Meera Nair boarded')).toBeHidden();
+  await page.getByRole('radio', { name: /^Boarded/ }).click();
+  await captureWhenShown(device, 'Offline-validated', 'passenger-list-offline');
   await pressAndCapture(device, /^Seat 1, /, 'Undo boarding', 'passenger-sheet-boarded');
   await getButton(page, 'Close').click();
+  await page.getByRole('radio', { name: /^All/ }).click();
   await getButton(page, /^Seat 2, /).click({ delay: 1000 });
-  await captureWhenShown(device, 'If they turn up later', 'passenger-list-confirm-no-show');
+  await captureWhenShown(device, 'turns up later', 'passenger-list-confirm-no-show');
 });
 
 test('Scan tickets', async ({ company, openApp }) => {
@@ -89,6 +109,7 @@ test('a 90-seat bus with long and non-Latin names', async ({ company, openApp })
   const { page } = device;
   await openTrip(page, LONG_ROUTE_NAME);
   await pressAndCapture(device, 'Passengers', 'All 90', 'passenger-list-long');
+  await capturePrintedList(device);
   await pressAndCapture(device, /^Seat 90, /, 'No-shows can be marked', 'passenger-sheet-long');
   await getButton(page, 'Close').click();
   await getButton(page, 'Scan tickets').last().click();
@@ -101,11 +122,18 @@ test('Scan history', async ({ company, openApp }) => {
   const bookings = await company.createBookings(trip, 3);
   const device = await openApp(company.operator);
   await openTrip(device.page);
-  await pressAndCapture(device, /^Scan history/, 'No scans yet', 'scan-history-empty');
+  const historyPath = `/trips/${trip.id}/validations`;
+  const restore = await device.failRequests('GET', historyPath);
+  const release = await device.holdRequests('GET', historyPath);
+  await pressAndCapture(device, /^Scan history/, 'Scan history', 'scan-history-loading');
+  release();
+  await captureWhenShown(device, 'Could not load this', 'scan-history-error');
+  await restore();
+  await pressAndCapture(device, 'Retry', 'No scans yet', 'scan-history-empty');
   await getButton(device.page, 'Back').click();
 
   const scan = (value, fields) =>
-    company.captain.request('POST', `/trips/${trip.id}/validations`, {
+    company.captain.request('POST', historyPath, {
       id: randomUUID(),
       scanned_value: value,
       ...fields,
@@ -117,6 +145,8 @@ test('Scan history', async ({ company, openApp }) => {
   await company.operator.request('POST', `/validations/${id}/undo`, undo);
   await cancelBooking(company, bookings[2]);
   await scan(bookings[2].qr_payload, { is_offline: true, device_result: 'valid' });
+  await dismissPushBanner(device.page);
+  await getButton(device.page, 'See what happened').scrollIntoViewIfNeeded();
   await captureWhenShown(device, 'See what happened', 'trip-detail-scan-conflict');
   await pressAndCapture(device, 'See what happened', 'may be on the bus', 'scan-history');
 });

@@ -4,11 +4,13 @@ import { expect, test } from '../support/e2e';
 import { addNote, createBoardingTrip, createSoldOutTrip } from '../support/e2e/captainData';
 import {
   captureWhenShown,
+  dismissPushBanner,
   getButton,
   openTrip,
   pressAndCapture,
 } from '../support/e2e/captainScreens';
 import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
+import { addMinutes } from '../support/sampleValues';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -69,6 +71,7 @@ test('a captain’s trips', async ({ company, openApp }) => {
   await switchTrip();
   const instruction = { id: randomUUID(), trip_id: trip.id, text: 'Use bay 6 tonight.' };
   await company.operator.request('POST', '/instructions', instruction);
+  await dismissPushBanner(page);
   await expect(getButton(page, 'Got it')).toBeVisible();
   await device.goOffline();
   await getButton(page, 'Departed').click();
@@ -84,6 +87,13 @@ test('Trip detail without data', async ({ company, openApp }) => {
   await pressAndCapture(device, /^Kolkata – Siliguri,/, /^Trip$/, 'trip-detail-loading');
   release();
   await captureWhenShown(device, 'Could not load this', 'trip-detail-error');
+  await device.holdRequests('GET', `/trips/${trip.id}/manifest`);
+  await getButton(device.page, 'Retry').click();
+  await expect(device.page.getByText('taking too long')).toBeVisible({ timeout: 30_000 });
+  await device.capture('trip-detail-timeout');
+  await device.goOffline();
+  await device.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await pressAndCapture(device, 'Retry', 'No connection', 'trip-detail-no-connection');
 });
 
 test('Trip detail for an operator', async ({ company, openApp }) => {
@@ -95,6 +105,26 @@ test('Trip detail for an operator', async ({ company, openApp }) => {
   await openTrip(device.page);
   await device.capture('trip-detail-staff');
   await scrollAndCapture(device, 'Volvo 9600', 'trip-detail-staff-scrolled');
+
+  const laterTime = addMinutes(trip.depart_at, 90);
+  await company.operator.request('PATCH', `/trips/${trip.id}`, {
+    version: trip.version,
+    depart_at: laterTime,
+    captain_id: null,
+  });
+  await expect(getButton(device.page, 'Send instruction')).toBeDisabled();
+  await pressAndCapture(device, 'Departed', 'Depart early?', 'trip-detail-confirm-early');
+});
+
+test('a 12-hour clock', async ({ company, openApp }) => {
+  await createBoardingTrip(company);
+  const device = await openApp(company.captain, { locale: 'en-US' });
+  await captureWhenShown(device, /Ready offline.*[AP]M/, 'my-trips-12-hour');
+  await openTrip(device.page);
+  await device.capture('trip-detail-12-hour');
+  await device.goOffline();
+  await device.start();
+  await captureWhenShown(device, /^Offline/, 'my-trips-offline');
 });
 
 test('a 90-seat bus on a 40-stop route', async ({ company, openApp }) => {

@@ -19,7 +19,7 @@ const HEROES = {
   pending: {
     icon: 'hourglass',
     title: 'Awaiting approval',
-    message: 'Waybill support is reviewing your account. We will email you when it is decided.',
+    message: 'Waybill support is reviewing your account. You will get an email with the result.',
   },
   rejected: {
     icon: 'close-circle',
@@ -40,7 +40,7 @@ export default function AwaitingApprovalScreen() {
       await checkApproval();
       setNotice({
         tone: 'info',
-        message: `Checked at ${formatTime(Date.now())}. Not approved yet.`,
+        message: `Status checked at ${formatTime(Date.now())}`,
       });
     } catch (error) {
       setNotice({ tone: 'danger', message: getErrorMessage(error) });

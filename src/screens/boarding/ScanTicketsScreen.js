@@ -49,7 +49,7 @@ function Scanner({ manifest, onOpenPassengers }) {
     <Screen
       layout="fixed"
       title={TITLE}
-      caption={joinDetails(trip.route_name, formatTime(trip.depart_at))}
+      caption={joinDetails(formatTime(trip.depart_at), trip.route_name)}
       actions={<BoardedCount trip={trip} onPress={onOpenPassengers} />}
       footer={!isWide && controls}
     >

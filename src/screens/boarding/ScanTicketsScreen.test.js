@@ -90,7 +90,7 @@ describe('continuous scanning', () => {
     const { bookings, fakeApi } = await renderScanner();
     reportFrame(bookings[0].qr_payload);
     await expectCard(/Valid/);
-    fakeApi.setRoute(VALIDATION_ROUTE, neverRespond);
+    fakeApi.setRoute('.*', neverRespond);
 
     await act(async () => reportFrame(bookings[1].qr_payload));
 

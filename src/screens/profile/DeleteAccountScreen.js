@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CurrentPasswordField } from '../../components/CredentialFields';
 import { ListRow } from '../../components/ListRow';
@@ -12,11 +13,10 @@ import { useSession } from '../../hooks/useSession';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { pluralize } from '../../utils/text';
-import { SaveButton } from '../operations/editors/SaveButton';
 
 export default function DeleteAccountScreen() {
   const { deleteAccount } = useSession();
-  const { pendingCount } = useSyncStatus();
+  const { pendingCount, isOffline } = useSyncStatus();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const form = useForm({ defaultValues: { password: '' } });
@@ -39,11 +39,13 @@ export default function DeleteAccountScreen() {
       layout="form"
       title="Delete account"
       footer={
-        <SaveButton
+        <Button
           variant="danger"
           label="Delete my account"
           onPress={submit}
           isLoading={isSubmitting}
+          disabled={isOffline}
+          disabledReason="You are offline. Reconnect to delete the account."
         />
       }
     >
@@ -60,7 +62,7 @@ export default function DeleteAccountScreen() {
             icon="trash-outline"
             tone="danger"
             title="Removed"
-            caption="Your name, email, password and notifications. Every device is signed out."
+            caption="Your name, email, password and notifications."
           />
           <ListRow
             icon="archive-outline"

@@ -108,8 +108,8 @@ function AccountCard({ account }) {
   const role = ROLES[account.role];
   return (
     <Card>
-      <Row gap="lg">
-        <IconTile icon="person" size={60} />
+      <Row gap="lg" align="flex-start">
+        <IconTile icon="person" size={48} />
         <Stack fill gap={2}>
           <AppText variant="heading">{account.name}</AppText>
           <AppText variant="caption">{account.email}</AppText>

@@ -3,7 +3,14 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { TripStatusPills } from '../../components/TripStatusPills';
+import { formatTimeOrDateTime } from '../../utils/time';
 import { OfflineReadiness } from './OfflineReadiness';
+
+const STATUS_TIME_PREFIXES = {
+  departed: 'Left at',
+  in_progress: 'On the road since',
+  arrived: 'Arrived at',
+};
 
 export function BoardingCard({ trip, savedAt, now }) {
   const { validated_count: boardedCount, booked_count: bookedCount } = trip;
@@ -27,6 +34,9 @@ export function BoardingCard({ trip, savedAt, now }) {
         <TripStatusPills trip={trip} now={now} />
       </Row>
       <ProgressBar value={boardedCount} total={bookedCount} />
+      {trip.status !== 'scheduled' && (
+        <AppText variant="caption">{`${STATUS_TIME_PREFIXES[trip.status]} ${formatTimeOrDateTime(trip.status_changed_at, now)}`}</AppText>
+      )}
       <OfflineReadiness savedAt={savedAt} now={now} justify="flex-start" />
     </Card>
   );

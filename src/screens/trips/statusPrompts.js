@@ -1,18 +1,27 @@
 import { EARLY_DEPARTURE_MINUTES, getEarliestDepartureTime } from '../../utils/statusRules';
 import { pluralize } from '../../utils/text';
 import { countTickets } from '../../utils/ticketCounts';
-import { formatTimeOrDateTime } from '../../utils/time';
+import { formatTime, formatTimeOrDateTime, getDayOffset } from '../../utils/time';
 
 function isTooEarlyToDepart(trip, now) {
   return trip.status === 'scheduled' && now < getEarliestDepartureTime(trip);
+}
+
+function describeUnchecked(bookings) {
+  const { unchecked } = countTickets(bookings);
+  if (unchecked === 0) return 'Nobody is left unchecked.';
+  return `${pluralize(unchecked, 'passenger is', 'passengers are')} still unchecked.`;
 }
 
 /** Returns why the trip's status cannot be advanced now, or null. */
 export function getStatusBlocker({ trip, isStaff, now }) {
   if (trip.status === 'cancelled') return 'This trip was cancelled';
   if (isStaff || !isTooEarlyToDepart(trip, now)) return null;
-  const time = formatTimeOrDateTime(getEarliestDepartureTime(trip), now);
-  return `Available from ${time}, ${EARLY_DEPARTURE_MINUTES} minutes before departure`;
+  const time = getEarliestDepartureTime(trip);
+  const rule = `${EARLY_DEPARTURE_MINUTES} minutes before departure`;
+  return getDayOffset(time, now) === 0
+    ? `Available from ${formatTime(time)}, ${rule}`
+    : `Available ${rule}`;
 }
 
 /** Returns the dialog to confirm before the trip's status advances, or null. */
@@ -25,10 +34,10 @@ export function getStatusConfirmation({ trip, bookings, now }) {
     };
   }
   if (trip.status !== 'in_progress') return null;
-  const uncheckedCount = countTickets(bookings).unchecked;
+
   return {
     title: 'Has the bus arrived?',
-    message: `${pluralize(uncheckedCount, 'passenger is', 'passengers are')} still unchecked. Tickets cannot be scanned after arrival.`,
+    message: `${describeUnchecked(bookings)} Scanning closes on arrival.`,
     confirmLabel: 'Mark as arrived',
   };
 }

@@ -44,3 +44,5 @@ export async function pressAndCapture(device, buttonName, expectedText, name) {
   await getButton(device.page, buttonName).last().click();
   await captureWhenShown(device, expectedText, name);
 }
+
+export const dismissPushBanner = (page) => getButton(page, 'Dismiss notification').click();

@@ -39,6 +39,15 @@ export function PassengerList({ manifest }) {
     );
   }
 
+  if (trip.booked_count === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No bookings yet"
+        message="Passengers appear here as soon as they book."
+      />
+    );
+  }
   return (
     <Stack fill gap={0}>
       <Stack gap="sm" style={styles.filters}>
@@ -57,9 +66,11 @@ export function PassengerList({ manifest }) {
         gap={0}
         contentContainerStyle={styles.list}
         empty={
-          <NoPassengers
-            isFiltered={Boolean(search) || state !== ALL_STATES}
-            onClear={clearFilters}
+          <EmptyState
+            icon="search-outline"
+            title="No passengers match"
+            actionLabel="Show everyone"
+            onAction={clearFilters}
           />
         }
       />
@@ -81,26 +92,6 @@ function StopHeader({ stop, time, uncheckedCount }) {
       label={joinDetails(stop.name, formatTime(time))}
       detail={uncheckedCount > 0 ? `${uncheckedCount} to board` : 'Nobody to board'}
       style={styles.stopHeader}
-    />
-  );
-}
-
-function NoPassengers({ isFiltered, onClear }) {
-  if (isFiltered) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title="No passengers match"
-        actionLabel="Show everyone"
-        onAction={onClear}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="people-outline"
-      title="No bookings yet"
-      message="Passengers appear here as soon as they book."
     />
   );
 }

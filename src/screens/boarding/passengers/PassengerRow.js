@@ -42,7 +42,7 @@ export const PassengerRow = memo(function PassengerRow({ booking, onSelect, onLo
       <Row style={styles.row}>
         <IconTile text={booking.seat} tone={state.tone} />
         <Stack fill gap={2} align="flex-start">
-          <AppText numberOfLines={2} style={styles.name}>
+          <AppText numberOfLines={3} style={styles.name}>
             {booking.passenger_name}
           </AppText>
           <AppText variant="caption">{joinDetails(booking.booking_code, tickets)}</AppText>

@@ -10,7 +10,7 @@ import { getNoShowBlocker } from './passengerActionList';
 
 /**
  * Returns the actions on one booking. Each reports its outcome in a snackbar and never rejects.
- * They keep their identity until the trip's status changes, so that memoised rows stay put.
+ * They keep their identity until the trip's status changes, so that memoised rows do not render.
  */
 export function usePassengerActions({ id: tripId, status: tripStatus }) {
   const { boardBooking, undoBoarding, markNoShow } = useTripActions(tripId);
@@ -53,8 +53,8 @@ export function usePassengerActions({ id: tripId, status: tripStatus }) {
         return;
       }
       const isConfirmed = await confirm({
-        title: `Mark ${booking.passenger_name} as no-show?`,
-        message: 'If they turn up later, their ticket still scans as valid.',
+        title: 'Mark as no-show?',
+        message: `If ${booking.passenger_name} turns up later, the ticket still scans as valid.`,
         confirmLabel: 'Mark as no-show',
       });
       if (isConfirmed) await actions.markNoShow(booking);

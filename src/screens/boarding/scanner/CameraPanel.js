@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CameraPrompt } from './CameraPrompt';
 import { QrCamera } from './QrCamera';
@@ -30,8 +30,9 @@ export function CameraPanel({ onScan }) {
     );
   }
 
+  // iOS has no key that closes the keyboard of the booking ID field, so a tap here does.
   return (
-    <View style={styles.panel}>
+    <View onTouchEnd={Keyboard.dismiss} style={styles.panel}>
       {isInView && <KeepAwake />}
       {renderContent()}
     </View>

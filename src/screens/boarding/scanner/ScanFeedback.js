@@ -13,6 +13,7 @@ import { SyncLabel } from '../SyncLabel';
 
 // The card shares a fixed area with the camera, and its type is large to begin with.
 const MAX_FONT_SCALE = 1.3;
+const MAX_LARGE_NAME_LENGTH = 24;
 
 /** The verdict of the last `scan`. Before one, it says what to do or why scanning is closed. */
 export function ScanFeedback({ trip, scan }) {
@@ -60,7 +61,11 @@ function ValidContent({ title, headline, detail, seat, scanId }) {
             {title}
           </CardText>
         </Row>
-        <CardText variant="title" color="onSuccess">
+        <CardText
+          variant={headline.length > MAX_LARGE_NAME_LENGTH ? 'body' : 'title'}
+          color="onSuccess"
+          numberOfLines={3}
+        >
           {headline}
         </CardText>
         <CardText variant="bodySmall" color="onSuccess">
@@ -72,7 +77,7 @@ function ValidContent({ title, headline, detail, seat, scanId }) {
         <CardText variant="label" color="onSuccess">
           Seat
         </CardText>
-        <AppText variant="display" color="onSuccess" isTabular>
+        <AppText variant="display" color="onSuccess">
           {seat}
         </AppText>
       </Stack>

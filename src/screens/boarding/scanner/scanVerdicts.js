@@ -28,7 +28,7 @@ const RESULT_DESCRIBERS = {
     detail: describeBooking(booking),
   }),
   wrong_trip: ({ booking_trip_depart_at: departAt }) => ({
-    headline: `This ticket is for ${departAt ? formatDateTime(departAt) : 'another trip'}`,
+    headline: `Booked for ${departAt ? formatDateTime(departAt) : 'another trip'}`,
   }),
   cancelled: ({ booking }) => ({
     headline: 'This ticket is no longer valid',
