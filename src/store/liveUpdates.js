@@ -1,7 +1,7 @@
 import { connectSocket } from '../services/socketClient';
 import { createKeyedThrottle } from '../utils/keyedThrottle';
 import { api } from './api';
-import { isRetrySignal, selectIsOffline } from './connection/connectionSlice';
+import { retryRequested, selectIsOffline } from './connection/connectionSlice';
 import { combineStops, startInterval, startListener } from './listeners';
 import { messageAnnounced } from './messages/messagesSlice';
 import { getMessagesTag, getTripTag, TAG_TYPES, TRIP_LIST_TAGS } from './tags';
@@ -71,8 +71,7 @@ export const startLiveUpdates = () => (dispatch, getState, extra) => {
   return combineStops(
     socket.close,
     throttle.cancelAll,
-    startListener(dispatch, isRetrySignal, () => {
-      if (selectIsOffline(getState())) return;
+    startListener(dispatch, retryRequested.match, () => {
       socket.reconnectNow();
       refetchAll();
     }),

@@ -1,5 +1,6 @@
 import { buildRequest } from '../../services/requests';
-import { combineStops, startInterval } from '../listeners';
+import { createKeyedThrottle } from '../../utils/keyedThrottle';
+import { combineStops, startInterval, startListener } from '../listeners';
 import {
   clockOffsetMeasured,
   connectionLost,
@@ -50,12 +51,20 @@ export const retryNow = () => (dispatch) => {
 /** The system can say that the connection is lost, but only an answer says that it is back. */
 export const startConnectionMonitor =
   () =>
-  (dispatch, getState, { network, appState }) =>
-    combineStops(
+  (dispatch, getState, { network, appState }) => {
+    // If one route always fails while others answer, each retry loses and restores the connection.
+    const throttle = createKeyedThrottle();
+    const requestRetry = () =>
+      throttle.run('retry', PROBE_INTERVAL_MS, () => dispatch(retryRequested()));
+
+    return combineStops(
       network.subscribe((isConnected) => {
         if (!isConnected) dispatch(connectionLost());
         else if (selectIsOffline(getState())) dispatch(retryNow());
       }),
       appState.subscribe((isActive) => isActive && dispatch(retryNow())),
       startInterval(() => dispatch(probeServer()), PROBE_INTERVAL_MS),
+      startListener(dispatch, connectionRestored.match, requestRetry),
+      throttle.cancelAll,
     );
+  };

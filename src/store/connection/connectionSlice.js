@@ -1,4 +1,4 @@
-import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -23,11 +23,8 @@ export const connectionSlice = createSlice({
 export const { connectionLost, connectionRestored, clockOffsetMeasured } = connectionSlice.actions;
 export const { selectIsOffline, selectClockOffset } = connectionSlice.selectors;
 
-/** The app returned to the foreground, the device found a network, or the user asked to retry. */
+/** There is reason to think that the server is back, so waiting work should try it at once. */
 export const retryRequested = createAction('connection/retryRequested');
-
-/** Matches the actions after which waiting work should try the server at once. */
-export const isRetrySignal = isAnyOf(connectionRestored, retryRequested);
 
 /** Returns the server's current time in milliseconds, by the last measured clock offset. */
 export function getServerTime(state) {

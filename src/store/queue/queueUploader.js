@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { getBackoffDelay } from '../../utils/backoff';
-import { getServerTime, isRetrySignal } from '../connection/connectionSlice';
+import { getServerTime, retryRequested } from '../connection/connectionSlice';
 import { combineStops, startInterval, startListener, watchState } from '../listeners';
 import { forgetActions } from './queueChanges';
 import {
@@ -76,7 +76,7 @@ export const startQueueUploader =
     dispatch(pruneSyncedActions(session));
     return combineStops(
       watchState(dispatch, [selectActions], uploadIdleStreams),
-      startListener(dispatch, isRetrySignal, () => {
+      startListener(dispatch, retryRequested.match, () => {
         cancelRetries();
         uploadIdleStreams();
       }),

@@ -17,7 +17,7 @@ function createAction(state, id, fields) {
     id,
     sequence: (selectActions(state).at(-1)?.sequence ?? 0) + 1,
     at: new Date(getServerTime(state)).toISOString(),
-    deviceAt: new Date().toISOString(),
+    deviceAt: new Date(Date.now()).toISOString(),
     author: { id: account.id, name: account.name },
     tripSummary: trip && { route_name: trip.route_name, depart_at: trip.depart_at },
     syncState: 'pending',
