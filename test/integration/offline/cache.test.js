@@ -3,7 +3,7 @@ import { selectPendingActions } from '../../../src/store/queue/queueSelectors';
 import { signOut } from '../../../src/store/session/accountActions';
 import { changeStatus } from '../../../src/store/trips/tripActions';
 import { selectTripList } from '../../../src/store/trips/tripsSlice';
-import { editTrip, setUpOfflineSuite } from '../../support/offline/suite';
+import { editTrip, setUpOfflineSuite } from '../../support/jest/offline/suite';
 
 const { prepareTrip } = setUpOfflineSuite();
 

@@ -4,8 +4,8 @@ import { api } from '../../../src/store/api';
 import { sendText } from '../../../src/store/messages/messageActions';
 import { fetchOlderMessages, selectMessages } from '../../../src/store/messages/messageHistory';
 import { selectHistory } from '../../../src/store/messages/messagesSlice';
-import { waitUntil } from '../../support/offline/headlessDevice';
-import { setUpOfflineSuite } from '../../support/offline/suite';
+import { waitUntil } from '../../support/jest/offline/headlessDevice';
+import { setUpOfflineSuite } from '../../support/jest/offline/suite';
 
 const { prepareTrip } = setUpOfflineSuite();
 

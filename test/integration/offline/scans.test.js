@@ -2,7 +2,7 @@ import { selectIsOffline } from '../../../src/store/connection/connectionSlice';
 import { selectPendingActions } from '../../../src/store/queue/queueSelectors';
 import { scanTicket } from '../../../src/store/trips/scanning';
 import { markNoShow, undoBoarding } from '../../../src/store/trips/tripActions';
-import { waitUntil } from '../../support/offline/headlessDevice';
+import { waitUntil } from '../../support/jest/offline/headlessDevice';
 import {
   cancelBooking,
   editTrip,
@@ -12,7 +12,7 @@ import {
   readValidations,
   setUpOfflineSuite,
   shiftDeviceClock,
-} from '../../support/offline/suite';
+} from '../../support/jest/offline/suite';
 
 const { prepareTrip, startDevice } = setUpOfflineSuite();
 

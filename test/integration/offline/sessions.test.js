@@ -10,8 +10,8 @@ import {
 } from '../../../src/store/session/sessionSlice';
 import { selectTripList } from '../../../src/store/trips/tripsSlice';
 import { requestJson } from '../../support/apiClient';
-import { waitUntil } from '../../support/offline/headlessDevice';
-import { readBooking, readValidations, setUpOfflineSuite } from '../../support/offline/suite';
+import { waitUntil } from '../../support/jest/offline/headlessDevice';
+import { readBooking, readValidations, setUpOfflineSuite } from '../../support/jest/offline/suite';
 
 const { prepareTrip, getAgent, getServer } = setUpOfflineSuite({ ACCESS_TOKEN_SECONDS: '4' });
 

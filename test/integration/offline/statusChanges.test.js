@@ -10,7 +10,7 @@ import {
   readTrip,
   setUpOfflineSuite,
   shiftDeviceClock,
-} from '../../support/offline/suite';
+} from '../../support/jest/offline/suite';
 
 const { prepareTrip } = setUpOfflineSuite();
 

@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { scanTicket } from '../../../src/store/trips/scanning';
 import { addNote, undoBoarding } from '../../../src/store/trips/tripActions';
-import { checkInvariants } from '../../support/offline/scanInvariants';
-import { cancelBooking, editTrip, setUpOfflineSuite } from '../../support/offline/suite';
+import { checkInvariants } from '../../support/jest/offline/scanInvariants';
+import { cancelBooking, editTrip, setUpOfflineSuite } from '../../support/jest/offline/suite';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 8);
 const SEED = Number(process.env.SEQUENCE_SEED ?? 20_270_110);

@@ -1,4 +1,4 @@
-import { failConnection } from '../jest/fakeApi';
+import { failConnection } from '../fakeApi';
 
 function rejectOnAbort(signal) {
   return new Promise((_resolve, reject) => {

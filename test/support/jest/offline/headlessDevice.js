@@ -1,14 +1,14 @@
-import { createAppStore, startApp } from '../../../src/store';
-import { api } from '../../../src/store/api';
-import { retryNow } from '../../../src/store/connection/connectionMonitor';
-import { selectConflicts, selectPendingActions } from '../../../src/store/queue/queueSelectors';
-import { signIn } from '../../../src/store/session/accountActions';
-import { selectSessionStatus } from '../../../src/store/session/sessionSlice';
-import { scanTicket } from '../../../src/store/trips/scanning';
-import { selectManifest } from '../../../src/store/trips/tripSelectors';
-import { neverRespond } from '../jest/fakeApi';
-import { createFakeServices } from '../jest/fakeServices';
-import { createFakeSocket } from '../jest/fakeSocket';
+import { createAppStore, startApp } from '../../../../src/store';
+import { api } from '../../../../src/store/api';
+import { retryNow } from '../../../../src/store/connection/connectionMonitor';
+import { selectConflicts, selectPendingActions } from '../../../../src/store/queue/queueSelectors';
+import { signIn } from '../../../../src/store/session/accountActions';
+import { selectSessionStatus } from '../../../../src/store/session/sessionSlice';
+import { scanTicket } from '../../../../src/store/trips/scanning';
+import { selectManifest } from '../../../../src/store/trips/tripSelectors';
+import { neverRespond } from '../fakeApi';
+import { createFakeServices } from '../fakeServices';
+import { createFakeSocket } from '../fakeSocket';
 import { createFaultyNetwork } from './faultyNetwork';
 
 const WAIT_TIMEOUT_MS = 30_000;

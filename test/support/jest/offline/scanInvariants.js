@@ -1,4 +1,4 @@
-import { fetchManifest } from '../../../src/store/trips/tripFetching';
+import { fetchManifest } from '../../../../src/store/trips/tripFetching';
 import { readConflictReasons, readValidations } from './suite';
 
 const getSortedIds = (records) => records.map(({ id }) => id).sort();

@@ -1,5 +1,5 @@
-import { createSeed } from '../seed';
-import { startTestServer } from '../testServer';
+import { createSeed } from '../../seed';
+import { startTestServer } from '../../testServer';
 import { startHeadlessDevice } from './headlessDevice';
 
 async function listAll(account, path) {
