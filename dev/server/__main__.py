@@ -6,8 +6,8 @@ from gevent import monkey
 monkey.patch_all()
 
 import logging
+import signal
 import sys
-from contextlib import suppress
 
 import psycopg
 from flask import Flask
@@ -43,6 +43,8 @@ def prepare_schema(app: Flask) -> None:
 
 
 def main() -> None:
+    # Ctrl-C ends the process without a traceback.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
     configure_logging(logging.WARNING)
     settings = read_settings()
     try:
@@ -58,8 +60,7 @@ def main() -> None:
 
     if not app.config["REDIS_URL"]:
         schedule_periodic_jobs(app)
-    with suppress(KeyboardInterrupt):
-        serve_forever(app, settings["API_HOST"], int(settings["API_PORT"]))
+    serve_forever(app, settings["API_HOST"], int(settings["API_PORT"]))
 
 
 main()
