@@ -21,6 +21,7 @@ const VARIANTS = {
   available: { label: 'Free', ...outline(tones.success) },
   selected: { label: 'Selected', icon: 'checkmark', ...fill(colors.onAccent, colors.accent) },
   booked: { label: 'Booked', icon: 'person', ...fill(colors.textSecondary, colors.control) },
+  conflict: { label: 'Booked', icon: 'close', ...outline(tones.danger) },
   boarded: { label: 'Boarded', icon: 'checkmark', ...outline(tones.success) },
   unchecked: { label: 'Unchecked', icon: 'person', ...outline(tones.accent) },
   no_show: { label: 'No-show', icon: 'close', ...outline(tones.danger) },

@@ -44,12 +44,12 @@ export function SeatMap({ mode, seatCount, bookings, selectedSeat, onSeatPress }
   function renderSeat(seat) {
     if (seat > seatCount) return <View key={seat} style={styles.spacer} />;
     const booking = bookingsBySeat.get(seat);
-    const isSelected = seat === selectedSeat && !booking;
+    const selectedVariant = booking ? 'conflict' : 'selected';
     return (
       <Seat
         key={seat}
         number={seat}
-        variant={isSelected ? 'selected' : getVariant(booking, isFull)}
+        variant={seat === selectedSeat ? selectedVariant : getVariant(booking, isFull)}
         passengerName={booking?.passenger_name}
         disabled={isFull && !booking}
         onPress={onSeatPress && (() => onSeatPress(seat, booking))}

@@ -171,7 +171,7 @@ test('a trip is repeated on every day of the next week', async ({ company, openA
   const captain = await openApp(company.captain);
   const operator = await openApp(company.operator);
   await press(operator, TRIP_CARD);
-  await press(operator, 'Repeat trip');
+  await press(operator, /Repeat trip/);
 
   for (let count = 0; count < 6; count += 1) {
     await operator.page.getByRole('checkbox', { checked: false }).first().click();

@@ -131,7 +131,7 @@ test('repeating a trip', async ({ company, openApp }) => {
   await company.createTrip({ route, bus: trip.bus, captain: null, departsInMinutes: 7 * 24 * 60 });
   const device = await openApp(company.operator);
   await press(device, TRIP_CARD);
-  await press(device, 'Repeat trip');
+  await press(device, /Repeat trip/);
   await getText(device, 'Preview').waitFor();
   await device.capture('repeat-trip');
   await device.page.getByRole('checkbox', { checked: true }).click();

@@ -8,7 +8,7 @@ export const NO_BUSES = {
 };
 
 export const NO_ROUTES = {
-  icon: 'git-commit-outline',
+  icon: 'trail-sign-outline',
   title: 'No routes yet',
   message: 'List the stops in order, or import them from a file.',
   actionLabel: 'Add a route',

@@ -51,9 +51,11 @@ export default function AccountDetailScreen({ navigation, route }) {
       <Card>
         <Row gap="lg">
           <IconTile text={getInitials(account.name)} tone={role.tone} size={64} />
-          <Stack fill gap="xs" align="flex-start">
+          <Stack fill gap="xs">
             <AppText variant="heading">{account.name}</AppText>
-            <Pill {...ACCOUNT_STATUSES[account.status]} />
+            <Row>
+              <Pill {...ACCOUNT_STATUSES[account.status]} />
+            </Row>
           </Stack>
         </Row>
         <Stack gap={0}>

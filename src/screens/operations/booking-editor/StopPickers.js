@@ -8,21 +8,26 @@ import { Row } from '../../../components/Row';
 import { findStop, getStopTime } from '../../../utils/stops';
 import { formatDateTime } from '../../../utils/time';
 
-const MIN_PICKER_WIDTH = 150;
+const PICKER_PADDING = 62;
+const CHARACTER_WIDTH = 8;
 
 function StopPicker({ label, trip, stops, controller, onSelect }) {
   const { field, fieldState } = controller;
   const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
+  const name = findStop(trip, field.value)?.name ?? '';
+  // The pickers share a line while both names fit on it.
+  const flexBasis =
+    PICKER_PADDING + CHARACTER_WIDTH * fontScale * Math.max(name.length, label.length);
 
   return (
     <>
       <PickerRow
         label={label}
-        value={findStop(trip, field.value)?.name}
+        value={name}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
-        style={[styles.picker, { flexBasis: MIN_PICKER_WIDTH * fontScale }]}
+        style={[styles.picker, { flexBasis }]}
       />
       {isOpen && (
         <PickerSheet

@@ -18,7 +18,7 @@ const ITEMS = [
   { kind: 'bus', icon: 'bus-outline', title: 'New bus', caption: 'Plate, model and seats' },
   {
     kind: 'route',
-    icon: 'git-commit-outline',
+    icon: 'trail-sign-outline',
     title: 'New route',
     caption: 'Type its stops or import them',
   },

@@ -9,7 +9,7 @@ export function RoutesTab({ companyId, onCreate }) {
       args={{ companyId }}
       searchPlaceholder="Route name"
       emptyState={{ ...NO_ROUTES, onAction: () => onCreate('route') }}
-      toCard={(route) => ({ tile: { icon: 'git-commit-outline' }, ...summarizeRoute(route) })}
+      toCard={(route) => ({ tile: { icon: 'trail-sign' }, ...summarizeRoute(route) })}
       toDetail={(route) => ['RouteEditor', { routeId: route.id }]}
       getOpenId={(params) => params.routeId}
     />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { PagedList } from '../../../components/PagedList';
 import { Row } from '../../../components/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -15,6 +16,9 @@ import { StopImportSheet } from '../imports/StopImportSheet';
 import { StopRow } from './StopRow';
 import { getStopErrors, matchImportedStops, MAX_STOP_COUNT, validateStops } from './stopRules';
 import { StopSheet } from './StopSheet';
+
+// With more stops, the Add stop button under the list is out of sight.
+const MAX_STOP_COUNT_ON_SCREEN = 5;
 
 /** The form's `stops` as a recycling list, between the screen's own `header` and `footer`. */
 export function StopList({ control, header, footer }) {
@@ -38,6 +42,8 @@ export function StopList({ control, header, footer }) {
   const [isImportOpen, setIsImportOpen] = useState(false);
   const stopErrors = getStopErrors(stops);
   const editedStop = stops[editedIndex];
+  const isFull = stops.length >= MAX_STOP_COUNT;
+  const openNewStop = () => setEditedIndex(stops.length);
 
   function getServerError(index) {
     return Object.values(errors.stops?.[index] ?? {})[0]?.message;
@@ -88,21 +94,33 @@ export function StopList({ control, header, footer }) {
         ListHeaderComponent={
           <Stack style={styles.header}>
             {header}
-            <Row justify="space-between">
-              <SectionLabel label={stops.length > 0 ? pluralize(stops.length, 'stop') : 'Stops'} />
+            <Row wrap gap="sm">
+              <SectionLabel
+                label={stops.length > 0 ? pluralize(stops.length, 'stop') : 'Stops'}
+                style={styles.label}
+              />
               <Button
                 label="Import from file"
                 icon="document-attach-outline"
                 variant="text"
                 onPress={() => setIsImportOpen(true)}
               />
+              {stops.length > MAX_STOP_COUNT_ON_SCREEN && (
+                <IconButton
+                  variant="tile"
+                  icon="add"
+                  label="Insert a stop"
+                  disabled={isFull}
+                  onPress={openNewStop}
+                />
+              )}
             </Row>
           </Stack>
         }
         empty={
           <EmptyState
             isCompact
-            icon="git-commit-outline"
+            icon="trail-sign-outline"
             title="Add at least 2 stops, starting where the bus departs."
           />
         }
@@ -112,9 +130,9 @@ export function StopList({ control, header, footer }) {
               label="Add stop"
               icon="add"
               variant="outline"
-              disabled={stops.length >= MAX_STOP_COUNT}
+              disabled={isFull}
               disabledReason={`A route has at most ${MAX_STOP_COUNT} stops.`}
-              onPress={() => setEditedIndex(stops.length)}
+              onPress={openNewStop}
             />
             {footer}
           </Stack>
@@ -139,5 +157,6 @@ export function StopList({ control, header, footer }) {
 
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.xs },
+  label: { flexGrow: 1 },
   footer: { marginTop: spacing.md },
 });

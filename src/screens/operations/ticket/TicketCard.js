@@ -58,9 +58,11 @@ export function TicketCard({ booking, trip, isValid }) {
         </AppText>
       </LinearGradient>
       <TicketCode booking={booking} isValid={isValid} />
-      <Svg aria-hidden width="100%" height={2}>
-        <Line x2="100%" y1={1} y2={1} stroke={colors.outline} strokeDasharray="6 5" />
-      </Svg>
+      <View aria-hidden>
+        <Svg width="100%" height={2}>
+          <Line x2="100%" y1={1} y2={1} stroke={colors.outline} strokeDasharray="6 5" />
+        </Svg>
+      </View>
       <Stack gap="lg" style={styles.details}>
         <Row align="flex-start">
           <Stack fill gap={0}>

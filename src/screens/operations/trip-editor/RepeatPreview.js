@@ -2,7 +2,6 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ErrorState } from '../../../components/ErrorState';
 import { Notice } from '../../../components/Notice';
-import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonList } from '../../../components/SkeletonList';
@@ -10,7 +9,7 @@ import { Stack } from '../../../components/Stack';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { pluralize } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
-import { describeOverlap } from './useOverlapCheck';
+import { describeOverlaps } from './useOverlapCheck';
 
 function PreviewRow({ item }) {
   return (
@@ -21,11 +20,8 @@ function PreviewRow({ item }) {
           {formatTime(item.depart_at)} – {formatTime(item.arrive_at)}
         </AppText>
       </Row>
-      {item.overlaps.map((overlap) => (
-        <Row key={overlap.resource + overlap.trip_id} wrap gap="sm">
-          <Pill label="Overlap" tone="accent" icon="warning" />
-          <AppText variant="caption">{describeOverlap(overlap)}</AppText>
-        </Row>
+      {describeOverlaps(item.overlaps).map((sentence) => (
+        <Notice key={sentence} tone="accent" message={sentence} />
       ))}
     </Stack>
   );

@@ -1,17 +1,26 @@
 import { useConfirm } from '../../../hooks/useConfirm';
 import { formatDateTime } from '../../../utils/time';
 
-const MAX_LISTED_OVERLAPS = 4;
+const MAX_LISTED_TRIPS = 3;
 
-/** "The bus is on Kolkata – Puri, Sun 10 Jan, 22:45." */
-export function describeOverlap({ resource, route_name, depart_at }) {
-  return `The ${resource} is on ${route_name}, ${formatDateTime(depart_at)}.`;
+/** Returns a sentence for each other trip: "The bus is on Kolkata – Puri, Sun 10 Jan, 22:45." */
+export function describeOverlaps(overlaps) {
+  const resourcesByTrip = new Map();
+  for (const { resource, route_name, depart_at } of overlaps) {
+    const trip = `${route_name}, ${formatDateTime(depart_at)}`;
+    resourcesByTrip.set(trip, (resourcesByTrip.get(trip) ?? new Set()).add(resource));
+  }
+  return [...resourcesByTrip].map(([trip, resources]) => {
+    const subject = resources.size > 1 ? 'bus and the captain are' : `${[...resources][0]} is`;
+    return `The ${subject} on ${trip}.`;
+  });
 }
 
-function describeOverlaps(overlaps) {
-  const lines = overlaps.slice(0, MAX_LISTED_OVERLAPS).map(describeOverlap);
-  const hiddenCount = overlaps.length - lines.length;
-  return [...lines, ...(hiddenCount > 0 ? [`And ${hiddenCount} more.`] : [])].join('\n');
+function formatWarning(overlaps) {
+  const sentences = describeOverlaps(overlaps);
+  const hiddenCount = sentences.length - MAX_LISTED_TRIPS;
+  const remainder = hiddenCount > 0 ? [`And ${hiddenCount} more.`] : [];
+  return [...sentences.slice(0, MAX_LISTED_TRIPS), ...remainder].join('\n\n');
 }
 
 /**
@@ -28,7 +37,7 @@ export function useOverlapCheck() {
       if (error.code !== 'trip_overlap') throw error;
       const isAccepted = await confirm({
         title: 'Overlaps another trip',
-        message: describeOverlaps(error.details.overlaps),
+        message: formatWarning(error.details.overlaps),
         confirmLabel: 'Save anyway',
         cancelLabel: 'Keep editing',
       });
