@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.factories import count_rows, create_booking, reload
-from tests.support.scans import build_booking_body
+from tests.support.trip_requests import build_booking_body
 from waybill.models import Booking, db
 from waybill.services.booking_rules import BookingChange, check_booking_changes
 from waybill.services.bookings import apply_booking_changes

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.factories import create_booking, create_trip
-from tests.support.scans import get_time
+from tests.support.trip_requests import get_time
 
 
 def get_page(client, **query):

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import count_rows, create_booking, create_route, create_trip, reload
-from tests.support.scans import build_booking_body, scan_ticket
+from tests.support.trip_requests import build_booking_body, scan_ticket
 from waybill.models import Booking
 from waybill.services.ticket_rules import parse_ticket
 

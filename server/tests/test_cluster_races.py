@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from tests.support.client import run_concurrently
 from tests.support.factories import count_rows, create_booking, create_bus, create_trip, reload
-from tests.support.scans import build_booking_body, build_scan
+from tests.support.trip_requests import build_booking_body, build_scan
 from waybill.models import Booking, Bus, Validation, db
 
 RACE_COUNT = 8

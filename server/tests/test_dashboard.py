@@ -2,7 +2,13 @@ import pytest
 from sqlalchemy import update
 
 from tests.support.factories import create_account, create_booking, create_bus, create_trip, save
-from tests.support.scans import build_offline_scan, cancel_trip, get_time, patch_trip, send_scan
+from tests.support.trip_requests import (
+    build_offline_scan,
+    cancel_trip,
+    get_time,
+    patch_trip,
+    send_scan,
+)
 from waybill.clock import format_time
 from waybill.models import Notification, TripNote, db
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import count_rows, create_account, create_booking, create_trip, reload
-from tests.support.scans import (
+from tests.support.trip_requests import (
     build_offline_scan,
     build_scan,
     cancel_trip,

@@ -6,7 +6,7 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import create_booking, create_trip, reload
-from tests.support.scans import build_offline_scan, get_time, scan_ticket, send_scan
+from tests.support.trip_requests import build_offline_scan, get_time, scan_ticket, send_scan
 
 
 @pytest.fixture

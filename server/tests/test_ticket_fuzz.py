@@ -3,7 +3,7 @@ import string
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.support.scans import scan_ticket
+from tests.support.trip_requests import scan_ticket
 from waybill.services.ticket_rules import (
     Ticket,
     format_qr_payload,

@@ -9,7 +9,7 @@ from tests.support.factories import (
     create_trip,
     reload,
 )
-from tests.support.scans import get_time, list_notification_data, patch_trip
+from tests.support.trip_requests import get_time, list_notification_data, patch_trip
 from waybill.clock import format_time
 
 

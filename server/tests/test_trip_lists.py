@@ -10,7 +10,7 @@ from tests.support.factories import (
     create_trip,
     save,
 )
-from tests.support.scans import get_time, scan_ticket
+from tests.support.trip_requests import get_time, scan_ticket
 from waybill.clock import format_time
 from waybill.models import TripNote
 

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import count_rows, create_trip
-from tests.support.scans import get_time, list_notification_data
+from tests.support.trip_requests import get_time, list_notification_data
 from waybill.models import Trip
 from waybill.services.trip_series import SeriesPlan, list_periods
 

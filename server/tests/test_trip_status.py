@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import create_account, create_trip, reload
-from tests.support.scans import (
+from tests.support.trip_requests import (
     cancel_trip,
     get_time,
     list_conflict_reasons,

@@ -14,7 +14,7 @@ from tests.support.factories import (
     create_trip,
     reload,
 )
-from tests.support.scans import get_time, list_notification_data, scan_ticket
+from tests.support.trip_requests import get_time, list_notification_data, scan_ticket
 from waybill.models import Trip
 
 

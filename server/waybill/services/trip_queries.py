@@ -1,11 +1,12 @@
 """Finds the trips that an account sees."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, or_, select, true, union
+from sqlalchemy import ColumnElement, and_, or_, select, true, union
 
 from waybill.clock import get_current_time
 from waybill.models import RUNNING_TRIP_STATUSES, Account, Bus, Route, Trip, TripStatus, db
@@ -18,7 +19,8 @@ from waybill.services.trip_schedule import build_period_filter
 from waybill.services.trip_summaries import TripSummary, describe_trip, summarize_trips
 
 MAX_SEARCH_WORD_COUNT = 5
-SEARCHED_REFERENCES = ((Trip.route_id, Route), (Trip.bus_id, Bus), (Trip.captain_id, Account))
+
+SearchedRow = TypeVar("SearchedRow", Account, Bus, Route)
 
 
 @dataclass(frozen=True)
@@ -72,14 +74,14 @@ def _build_trip_search_filter(actor: Actor, query: TripQuery) -> ColumnElement[b
 
 def _build_word_filter(actor: Actor, company_id: UUID | None, word: str) -> ColumnElement[bool]:
     """The matching ids are fetched first, so that the planner knows how many trips they select."""
-    conditions = []
-    for reference, model in SEARCHED_REFERENCES:
-        row_ids = db.session.scalars(
-            select(model.id).where(
-                build_company_filter(actor, model, company_id),
-                build_search_filter(word, model.search_text),
-            )
-        ).all()
-        if row_ids:
-            conditions.append(reference.in_(row_ids))
-    return or_(false(), *conditions)
+
+    def find_ids(model: type[SearchedRow]) -> Sequence[UUID]:
+        in_company = build_company_filter(actor, model, company_id)
+        has_word = build_search_filter(word, model.search_text)
+        return db.session.scalars(select(model.id).where(in_company, has_word)).all()
+
+    return or_(
+        Trip.route_id.in_(find_ids(Route)),
+        Trip.bus_id.in_(find_ids(Bus)),
+        Trip.captain_id.in_(find_ids(Account)),
+    )

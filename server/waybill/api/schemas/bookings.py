@@ -1,7 +1,15 @@
 from marshmallow import Schema, fields, validate
 
 from waybill.api.schemas.common import CompanySearchQuerySchema, PageSchema, ResponseSchema
-from waybill.api.schemas.fields import Choice, Integer, Text, UpperCaseText, UtcDateTime, Uuid
+from waybill.api.schemas.fields import (
+    MAX_NAME_LENGTH,
+    Choice,
+    Integer,
+    Text,
+    UpperCaseText,
+    UtcDateTime,
+    Uuid,
+)
 from waybill.models import BookingState, TripStatus
 from waybill.models.booking import BOOKING_CODE_LENGTH, MAX_PHONE_LENGTH
 from waybill.models.bus import MAX_SEAT_COUNT
@@ -11,8 +19,8 @@ from waybill.services.ticket_rules import BOOKING_CODE_PATTERN, format_qr_payloa
 class OptionalText(Text):
     """Text in which null and a blank value both mean that there is none."""
 
-    def __init__(self, *arguments: int) -> None:
-        super().__init__(*arguments, min_length=0, allow_none=True, post_load=self._drop_blank)
+    def __init__(self, max_length: int = MAX_NAME_LENGTH) -> None:
+        super().__init__(max_length, min_length=0, allow_none=True, post_load=self._drop_blank)
 
     @staticmethod
     def _drop_blank(text: str | None) -> str | None:

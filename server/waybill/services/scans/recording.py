@@ -88,7 +88,8 @@ class ScanRecorder:
         self._conflict_reporter = ConflictReporter(actor, trip, unassigned_at)
 
         self._validations = records.load_validations([scan.id for scan in scans])
-        values = {item.scanned_value for item in (*scans, *self._validations.values())}
+        values = {scan.scanned_value for scan in scans}
+        values |= {validation.scanned_value for validation in self._validations.values()}
         self._tickets = {value: parse_ticket(value) for value in values}
         codes = [ticket.booking_code for ticket in self._tickets.values() if ticket]
         self._bookings = records.load_bookings(trip.company_id, codes)

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Update, bindparam, insert, select, update
+from sqlalchemy import Row, bindparam, insert, select, update
 
 from waybill.models import Base, BookingState, ConflictReason, ValidationResult, db
 
@@ -54,7 +54,6 @@ _bookings = Base.metadata.tables["bookings"]
 _validations = Base.metadata.tables["validations"]
 _booking_columns = {**_bookings.c, "trip_depart_at": _trips.c.depart_at}
 
-BOARDING_COLUMNS = ("state", "validated_at", "validated_by", "validation_id")
 OFFLINE_COLUMNS = (
     "is_offline",
     "device_result",
@@ -84,9 +83,27 @@ SELECT_BOOKINGS = (
         _trips.c.company_id == bindparam("company_id"),
     )
 )
-INSERT_VALIDATION = insert(_validations)
+# RETURNING makes SQLAlchemy send many rows in one statement instead of one statement each.
+INSERT_VALIDATIONS = insert(_validations).returning(_validations.c.id)
 UPDATE_VALIDATION = update(_validations).where(_validations.c.id == bindparam("row_id"))
-UPDATE_BOOKING = update(_bookings).where(_bookings.c.id == bindparam("row_id"))
+BOARD_BOOKINGS = (
+    update(_bookings)
+    .where(
+        _validations.c.id.in_(bindparam("validation_ids", expanding=True)),
+        _bookings.c.id == _validations.c.booking_id,
+    )
+    .values(
+        state=BookingState.BOARDED,
+        validated_at=_validations.c.at,
+        validated_by=_validations.c.by,
+        validation_id=_validations.c.id,
+    )
+)
+UNCHECK_BOOKINGS = (
+    update(_bookings)
+    .where(_bookings.c.id.in_(bindparam("booking_ids", expanding=True)))
+    .values(state=BookingState.UNCHECKED, validated_at=None, validated_by=None, validation_id=None)
+)
 
 
 def lock_trip_record(trip_id: UUID) -> TripRecord | None:
@@ -109,21 +126,21 @@ def load_bookings(company_id: UUID, codes: list[str]) -> dict[str, BookingRecord
 
 def insert_validations(validations: Collection[ValidationRecord]) -> None:
     if validations:
-        db.session.connection().execute(INSERT_VALIDATION, [vars(item) for item in validations])
+        db.session.connection().execute(INSERT_VALIDATIONS, [vars(item) for item in validations])
 
 
 def update_validations(validations: Collection[ValidationRecord]) -> None:
-    _update_rows(UPDATE_VALIDATION, validations, OFFLINE_COLUMNS)
+    rows = [
+        {"row_id": item.id, **{name: getattr(item, name) for name in OFFLINE_COLUMNS}}
+        for item in validations
+    ]
+    if rows:
+        db.session.connection().execute(UPDATE_VALIDATION, rows)
 
 
 def update_bookings(bookings: Collection[BookingRecord]) -> None:
-    _update_rows(UPDATE_BOOKING, bookings, BOARDING_COLUMNS)
-
-
-def _update_rows(statement: Update, records: Collection[Any], columns: Collection[str]) -> None:
-    rows = [
-        {"row_id": record.id, **{name: getattr(record, name) for name in columns}}
-        for record in records
-    ]
-    if rows:
-        db.session.connection().execute(statement, rows)
+    """Board each booking from its stored validation, or uncheck it if it has none."""
+    if validation_ids := [item.validation_id for item in bookings if item.validation_id]:
+        db.session.connection().execute(BOARD_BOOKINGS, {"validation_ids": validation_ids})
+    if booking_ids := [item.id for item in bookings if not item.validation_id]:
+        db.session.connection().execute(UNCHECK_BOOKINGS, {"booking_ids": booking_ids})
