@@ -3,6 +3,13 @@ import net from 'node:net';
 
 import { LOOPBACK_HOST } from './processes';
 
+/** Lets only CORS preflights through, without which a browser would not send the request. */
+function discardResponses(client, upstream) {
+  let isPreflight = false;
+  client.on('data', (data) => (isPreflight = data.toString().startsWith('OPTIONS ')));
+  upstream.on('data', (data) => (isPreflight ? client.write(data) : client.resetAndDestroy()));
+}
+
 /**
  * A TCP proxy between one device and the server, which affects HTTP and sockets alike. Modes:
  * - `online`: forwards both ways, each after half of the round-trip time.
@@ -39,7 +46,7 @@ export async function startNetworkProxy(serverUrl) {
     const upstream = trackSocket(net.connect(new URL(serverUrl).port, LOOPBACK_HOST));
     forward(client, upstream);
     if (mode === 'online') return forward(upstream, client);
-    return upstream.once('data', () => client.resetAndDestroy());
+    return discardResponses(client, upstream);
   });
   await once(proxy.listen(0, LOOPBACK_HOST), 'listening');
 
