@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState } from 'react';
+import { createContext, useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
@@ -15,6 +15,7 @@ export const FeedbackContext = createContext(null);
 export function FeedbackProvider({ children }) {
   const [confirmation, setConfirmation] = useState(null);
   const [snackbar, setSnackbar] = useState(null);
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
 
   const feedback = useMemo(
     () => ({
@@ -35,7 +36,7 @@ export function FeedbackProvider({ children }) {
   return (
     <FeedbackContext value={feedback}>
       <Portal.Host>
-        <OverlayHost>
+        <OverlayHost onOverlayOpen={hideSnackbar}>
           {children}
           {confirmation && (
             <ConfirmDialog
@@ -51,7 +52,7 @@ export function FeedbackProvider({ children }) {
           visible
           key={snackbar.key}
           duration={SNACKBAR_DURATION_MS}
-          onDismiss={() => setSnackbar(null)}
+          onDismiss={hideSnackbar}
           wrapperStyle={styles.snackbarArea}
           style={styles.snackbar}
         >

@@ -4,7 +4,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { colors } from '../styles/tokens';
-import { OverlayCountContext } from './OverlayHost';
+import { OverlayContext } from './OverlayHost';
 
 /**
  * The modal layer of sheets, dialogs and viewers, shown while mounted. The backdrop, Android's
@@ -12,14 +12,13 @@ import { OverlayCountContext } from './OverlayHost';
  * they have no access to the screen's navigation context.
  */
 export function Overlay({ label, role = 'dialog', onDismiss, children }) {
-  const setOverlayCount = use(OverlayCountContext);
+  const registerOverlay = use(OverlayContext);
   const dismiss = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    return registerOverlay();
+  }, [registerOverlay]);
 
   // Subscribes once: the newest listener is asked first, and that must be the topmost overlay.
   useEffect(() => {

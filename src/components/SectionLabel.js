@@ -9,11 +9,16 @@ export function SectionLabel({ label, detail, style }) {
       <AppText role="heading" variant="label" style={styles.label}>
         {label}
       </AppText>
-      {detail ? <AppText variant="caption">{detail}</AppText> : null}
+      {detail ? (
+        <AppText variant="caption" style={styles.detail}>
+          {detail}
+        </AppText>
+      ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
 });

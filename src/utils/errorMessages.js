@@ -109,6 +109,7 @@ const BOOKING_MESSAGES = {
   booking_cancelled: 'This booking was cancelled, so it can no longer be changed.',
   validation_window_not_open: ({ opens_at }) => `Scanning opens ${formatDateTime(opens_at)}.`,
   validation_window_closed: (details) => `${describeClosedTrip(details)}, so scanning is closed.`,
+  manifest_not_loaded: 'The passenger list has not loaded yet. Try again.',
   undo_window_closed: 'A boarding can be undone for 15 minutes. Ask operations to undo it.',
   validation_not_undoable: 'That scan boarded nobody, so there is nothing to undo.',
   trip_not_departed: 'A passenger can be marked no-show after departure.',
@@ -120,6 +121,7 @@ const PHOTO_MESSAGES = {
   photo_too_large: ({ max_bytes }) => `The photo is larger than ${formatMegabytes(max_bytes)}.`,
   photo_too_many_pixels: 'The photo is larger than 40 megapixels.',
   photo_invalid: 'That file is not a photo that Waybill can read.',
+  file_not_found: 'The photo is no longer on this device.',
   photo_not_found: 'The photo is no longer available. Send it again.',
 };
 
