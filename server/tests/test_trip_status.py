@@ -3,13 +3,15 @@ from uuid import uuid4
 import pytest
 
 from tests.support.client import get_error
-from tests.support.factories import create_account, create_trip, reload
+from tests.support.factories import PASSWORD, create_account, create_booking, create_trip, reload
 from tests.support.trip_requests import (
+    build_offline_scan,
     cancel_trip,
     get_time,
     list_conflict_reasons,
     list_notification_data,
     patch_trip,
+    send_scan,
 )
 from waybill.clock import format_time, get_current_time
 
@@ -155,3 +157,17 @@ def test_a_replay_of_a_refused_change_is_still_refused(captain_client, operator_
 def test_a_reassigned_captain_cannot_change_the_status(captain_client, operator_client, trip):
     patch_trip(operator_client, trip, captain_id=None)
     assert get_error(send_queued_change(captain_client, trip, "departed", 2)) == (404, "not_found")
+
+
+def test_deleting_an_account_removes_its_name_from_conflicts(
+    captain_client, operator_client, captain, operator, trip
+):
+    cancel_trip(operator_client, trip)
+    send_queued_change(captain_client, trip, "departed")
+    send_scan(captain_client, trip, build_offline_scan(create_booking(trip)))
+
+    captain_client.delete("/me", json={"password": PASSWORD})
+
+    names = [data["actor_name"] for data in list_notification_data(operator, "conflict")]
+    assert len(names) == 2
+    assert captain.name not in names

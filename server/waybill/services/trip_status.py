@@ -78,5 +78,5 @@ def _report_move_after_cancellation(
 ) -> None:
     record_action(actor, trip, action_id, ACTION_KIND, at, is_applied=False)
     data = {"reason": ConflictReason.MOVED_AFTER_CANCELLATION, "at": at, "actor_name": actor.name}
-    notify_operators(trip, NotificationKind.CONFLICT, data)
+    notify_operators(trip, NotificationKind.CONFLICT, data, actor.account_id)
     publish_trip_updated(trip)

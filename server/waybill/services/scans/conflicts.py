@@ -84,7 +84,7 @@ class ConflictReporter:
 
     def _notify(self, reason: ConflictReason, data: dict[str, Any]) -> None:
         account_id = self._actor.account_id
-        notify_accounts([account_id], NotificationKind.CONFLICT, self._trip, data)
+        notify_accounts([account_id], NotificationKind.CONFLICT, self._trip, data, account_id)
         # Only the person at the door can act on a ticket that has to be scanned again.
         if reason != ConflictReason.REJECTED_BUT_VALID:
             notify_operators(self._trip, NotificationKind.CONFLICT, data, account_id)
