@@ -70,7 +70,12 @@ def test_no_value_causes_a_server_error(operation_id, app):
     request = build_request(operation_id, data)
     is_json = operation.method != "GET" and request.file is None
 
-    for name, schema in get_input_schemas(operation.definition).items():
+    schemas = get_input_schemas(operation.definition)
+    # An import starts a process for each request, and its column fields share one declaration.
+    for name in [name for name in schemas if name.endswith("_column")][1:]:
+        del schemas[name]
+
+    for name, schema in schemas.items():
         for value in list_boundary_values(schema, is_json):
             limiter.reset()
             changed_request = replace(request, values={**request.values, name: value})

@@ -1,6 +1,6 @@
 """Erases an account's personal data. Trips, scans and notes keep referring to the emptied row."""
 
-from sqlalchemy import delete, exists, or_, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import joinedload
 
 from waybill.clock import get_current_time
@@ -59,21 +59,11 @@ def _unassign_trips(account: Account) -> None:
 
 
 def _remove_name_from_notifications(account: Account) -> None:
-    """Notifications hold a copy of the name and no id, so a namesake's name is removed too."""
     statement = (
         select(Notification)
         .options(joinedload(Notification.trip).joinedload(Trip.route))
-        .where(
-            or_(
-                *(
-                    Notification.data[key].as_string() == account.name
-                    for key in NOTIFICATION_NAME_KEYS
-                )
-            )
-        )
+        .where(Notification.actor_id == account.id)
     )
-    if account.company_id:
-        statement = statement.join(Account).where(Account.company_id == account.company_id)
     for notification in db.session.scalars(statement):
         notification.data = {
             key: DELETED_ACCOUNT_NAME if key in NOTIFICATION_NAME_KEYS else value
