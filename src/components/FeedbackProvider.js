@@ -1,15 +1,14 @@
-import { createContext, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { colors, radii, sizes } from '../styles/tokens';
+import { FeedbackContext } from '../utils/uiContexts';
 import { AppText } from './AppText';
 import { ConfirmDialog } from './ConfirmDialog';
 import { OverlayHost } from './OverlayHost';
 
 const SNACKBAR_DURATION_MS = 4000;
-
-export const FeedbackContext = createContext(null);
 
 /** Shows the app's one confirmation dialog and its one snackbar. */
 export function FeedbackProvider({ children }) {

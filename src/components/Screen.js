@@ -8,9 +8,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../styles/tokens';
+import { ScreenContext } from '../utils/uiContexts';
 import { Header } from './Header';
 import { PullToRefresh } from './PullToRefresh';
-import { ScreenContext } from './ScreenContext';
 import { Stack } from './Stack';
 
 function ScrollLayout({ footer, bottomInset, onRefresh, isRefreshing, contentStyle, children }) {

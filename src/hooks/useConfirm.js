@@ -1,6 +1,6 @@
 import { use } from 'react';
 
-import { FeedbackContext } from '../components/FeedbackProvider';
+import { FeedbackContext } from '../utils/uiContexts';
 
 /**
  * Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive})`, which resolves

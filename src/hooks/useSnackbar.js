@@ -1,6 +1,6 @@
 import { use } from 'react';
 
-import { FeedbackContext } from '../components/FeedbackProvider';
+import { FeedbackContext } from '../utils/uiContexts';
 
 /** Returns `showSnackbar(text)`. */
 export function useSnackbar() {

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { ScreenContext } from '../components/ScreenContext';
 import { OfflineBanner } from '../screens/profile/OfflineBanner';
+import { ScreenContext } from '../utils/uiContexts';
 
 function SyncLinkBanner() {
   const navigation = useNavigation();

@@ -5,3 +5,6 @@ import { createContext } from 'react';
  * whether a tab bar already covers the bottom inset, and the `width` of its pane.
  */
 export const ScreenContext = createContext({});
+
+/** Holds `confirm` and `showSnackbar`, from FeedbackProvider. */
+export const FeedbackContext = createContext(null);
