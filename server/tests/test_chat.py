@@ -1,3 +1,4 @@
+from datetime import timedelta
 from functools import partial
 from uuid import uuid4
 
@@ -5,6 +6,7 @@ import pytest
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import count_rows, create_account, create_trip, save
+from waybill.clock import get_current_time
 from waybill.models import Conversation, Message, Role
 
 
@@ -136,6 +138,16 @@ def test_list_has_support_first_and_then_the_latest(
 
     assert [item["id"] for item in items] == [f"support_{operator.id}", later_id, conversation_id]
     assert items[1]["last_message"]["text"] == "Latest"
+
+
+def test_captains_list_leaves_out_old_trips(captain_client, company, captain, conversation_id):
+    old_trip = create_trip(company, captain, depart_at=get_current_time() - timedelta(days=31))
+    assert post_message(captain_client, f"trip_{old_trip.id}").status_code == 201
+    post_message(captain_client, conversation_id)
+
+    items = captain_client.get("/conversations?kind=trip").json["items"]
+
+    assert [item["id"] for item in items] == [conversation_id]
 
 
 def test_unread_count_excludes_own_and_read_messages(

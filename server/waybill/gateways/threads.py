@@ -1,5 +1,7 @@
 """Keeps CPU-bound work from blocking a gevent worker."""
 
+import os
+import sys
 from collections.abc import Callable
 from functools import cache
 from typing import ParamSpec, TypeVar
@@ -8,6 +10,7 @@ from gevent import monkey
 from gevent.threadpool import ThreadPool
 
 THREAD_COUNT = 2
+NICE_INCREMENT = 10
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -27,6 +30,7 @@ def run_in_thread(
     # The pool prints the traceback of any exception it sees, expected ones included.
     def capture_outcome() -> Result | Exception:
         try:
+            _lower_thread_priority()
             return function(*args, **kwargs)
         except Exception as error:
             return error
@@ -35,6 +39,13 @@ def run_in_thread(
     if isinstance(outcome, Exception):
         raise outcome
     return outcome
+
+
+def _lower_thread_priority() -> None:
+    """Let requests run first when the cores are busy. Only Linux sets priority by thread."""
+    if sys.platform == "linux":
+        process_niceness = os.getpriority(os.PRIO_PROCESS, os.getpid())
+        os.setpriority(os.PRIO_PROCESS, 0, process_niceness + NICE_INCREMENT)
 
 
 @cache

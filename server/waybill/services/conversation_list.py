@@ -1,11 +1,13 @@
 """Conversations as the list shows them: with their last message and unread count."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, and_, func, select, true, tuple_
 from sqlalchemy.orm import joinedload
 
+from waybill.clock import get_current_time
 from waybill.gateways.rooms import get_support_room
 from waybill.models import Conversation, ConversationKind, ConversationRead, Message, Trip, db
 from waybill.services.access import Actor, build_trip_filter
@@ -15,6 +17,8 @@ from waybill.services.pagination import paginate
 
 # The total covers only the latest conversations, so its cost does not grow with the history.
 UNREAD_TOTAL_CONVERSATION_COUNT = 100
+# A captain's list leaves out the conversations of older trips.
+CAPTAIN_HISTORY = timedelta(days=30)
 RECENCY_ORDER = (Conversation.last_message_at, Conversation.id)
 
 
@@ -25,9 +29,10 @@ def list_conversations(
 
     The first page starts with a non-agent's support conversation, in addition to `limit`.
     """
+    list_filter = _build_list_filter(actor)
     statement = (
         select(Conversation)
-        .where(_build_list_filter(actor), Conversation.kind == kind if kind else true())
+        .where(list_filter, Conversation.kind == kind if kind else true())
         .options(
             joinedload(Conversation.company),
             joinedload(Conversation.account),
@@ -41,7 +46,7 @@ def list_conversations(
     return {
         "items": _describe_conversations(actor, conversations),
         "next_cursor": page.next_cursor,
-        "unread_count": _count_all_unread_messages(actor),
+        "unread_count": _count_all_unread_messages(actor, list_filter),
     }
 
 
@@ -53,17 +58,21 @@ def _build_list_filter(actor: Actor) -> ColumnElement[bool]:
     has_messages = Conversation.last_message_at.is_not(None)
     if actor.is_agent:
         return has_messages
-    is_readable = (
-        Conversation.kind == ConversationKind.TRIP
-        if actor.is_staff
-        else Conversation.trip_id.in_(select(Trip.id).where(build_trip_filter(actor)))
-    )
-    return and_(has_messages, Conversation.company_id == actor.company_id, is_readable)
+    if actor.is_staff:
+        is_in_company = Conversation.company_id == actor.company_id
+        return and_(has_messages, is_in_company, Conversation.kind == ConversationKind.TRIP)
+    # As a subquery, the few trips would be matched against all of the company's conversations.
+    trip_ids = db.session.scalars(
+        select(Trip.id).where(
+            build_trip_filter(actor), Trip.depart_at >= get_current_time() - CAPTAIN_HISTORY
+        )
+    ).all()
+    return and_(has_messages, Conversation.trip_id.in_(trip_ids))
 
 
-def _count_all_unread_messages(actor: Actor) -> int:
+def _count_all_unread_messages(actor: Actor, list_filter: ColumnElement[bool]) -> int:
     """Count for the badge. An agent's badge covers support conversations only."""
-    statement = select(Conversation.id).where(_build_list_filter(actor))
+    statement = select(Conversation.id).where(list_filter)
     if actor.is_agent:
         statement = statement.where(Conversation.kind == ConversationKind.SUPPORT)
     latest_ids = db.session.scalars(

@@ -42,6 +42,6 @@ def create_note(
     db.session.add(note)
     db.session.flush()
     data = {"category": category, "text": text, "author_name": actor.name}
-    notify_operators(trip, NotificationKind.NOTE, data, exclude_account_id=actor.account_id)
+    notify_operators(trip, NotificationKind.NOTE, data, actor.account_id)
     publish_trip_updated(trip)
     return note, trip.revision

@@ -35,7 +35,7 @@ def create_instruction(
     captain = _get_recipient(actor, trip, captain_id)
     data = {"text": text, "sender_name": actor.name}
     instruction = create_notification(
-        captain, NotificationKind.INSTRUCTION, trip, data, instruction_id
+        captain, NotificationKind.INSTRUCTION, trip, data, actor.account_id, instruction_id
     )
     if trip:
         publish_trip_updated(trip)

@@ -40,24 +40,26 @@ def notify_accounts(
     kind: NotificationKind,
     trip: TripReference | None,
     data: Mapping[str, Any],
+    actor_id: UUID | None = None,
 ) -> None:
     """Notify each approved account among `account_ids` once."""
     for account in _list_recipients(Account.id.in_(list(filter(None, account_ids)))):
-        create_notification(account, kind, trip, data)
+        create_notification(account, kind, trip, data, actor_id)
 
 
 def notify_operators(
     trip: TripReference,
     kind: NotificationKind,
     data: Mapping[str, Any],
-    exclude_account_id: UUID | None = None,
+    actor_id: UUID | None = None,
 ) -> None:
+    """Notify the approved operators of the trip's company, except the one who acted."""
     operators = _list_recipients(
         Account.company_id == trip.company_id, Account.role == Role.OPERATOR
     )
     for operator in operators:
-        if operator.id != exclude_account_id:
-            create_notification(operator, kind, trip, data)
+        if operator.id != actor_id:
+            create_notification(operator, kind, trip, data, actor_id)
 
 
 def create_notification(
@@ -65,8 +67,10 @@ def create_notification(
     kind: NotificationKind,
     trip: TripReference | None,
     data: Mapping[str, Any],
+    actor_id: UUID | None,
     notification_id: UUID | None = None,
 ) -> Notification:
+    """`actor_id` is the account that `data` names. Deleting that account erases the name."""
     stored_trip = db.session.get_one(Trip, trip.id) if trip else None
     stored_data = convert_to_json(data)
     title, body = compose_notification_text(
@@ -76,6 +80,7 @@ def create_notification(
         id=notification_id or uuid4(),
         account_id=account.id,
         account=account,
+        actor_id=actor_id,
         kind=kind,
         trip_id=trip.id if trip else None,
         trip=stored_trip,
