@@ -7,6 +7,7 @@ from typing import Any
 
 from waybill.models import Booking, Trip
 from waybill.services.booking_import_values import (
+    StopIndex,
     check_reference,
     get_passenger_name,
     is_cancellation,
@@ -61,6 +62,7 @@ class PlannedRow:
 def plan_booking_import(trip: Trip, records: Sequence[Record]) -> list[PlannedRow]:
     references = [record.values["external_reference"] for record in records]
     bookings = find_bookings_by_reference(trip.company_id, references)
+    stops = StopIndex(trip.stops)
     first_rows: dict[str, int] = {}
     rows = []
     for reference, record in zip(references, records, strict=True):
@@ -68,7 +70,7 @@ def plan_booking_import(trip: Trip, records: Sequence[Record]) -> list[PlannedRo
         row = PlannedRow(record.row, reference, name or None, seat)
         try:
             _check_record(record, first_rows.setdefault(reference, record.row))
-            row.booking_change = _build_change(trip, record, bookings.get(reference))
+            row.booking_change = _build_change(trip, stops, record, bookings.get(reference))
         except RuleError as error:
             row.refuse(error)
         rows.append(row)
@@ -95,14 +97,16 @@ def _check_record(record: Record, first_row: int) -> None:
         )
 
 
-def _build_change(trip: Trip, record: Record, booking: Booking | None) -> BookingChange | None:
+def _build_change(
+    trip: Trip, stops: StopIndex, record: Record, booking: Booking | None
+) -> BookingChange | None:
     if booking is None and is_cancellation(record.values):
         return None
     if booking is not None:
         check_booking_trip(booking, trip.id)
         if not is_cancellation(record.values):
             check_booking_is_active(booking)
-    return BookingChange(booking, parse_booking_values(record.values, trip.stops, booking))
+    return BookingChange(booking, parse_booking_values(record.values, stops, booking))
 
 
 def _describe_change(row: PlannedRow, change: BookingChange, trip: Trip) -> None:

@@ -22,6 +22,22 @@ SPREADSHEET_DAMAGE = re.compile(r"\d([.,]\d+)?[eE]\+\d+|#N/A|#[A-Z/0]+[!?]")
 Cells = dict[str, str]
 
 
+class StopIndex:
+    """A trip's stops by name and by one-based position."""
+
+    def __init__(self, stops: Sequence[Stop]) -> None:
+        self.end_ids = (stops[0].id, stops[-1].id)
+        self.by_id = {stop.id: [stop] for stop in stops}
+        self._by_position: dict[int | None, list[Stop]] = {stop.seq + 1: [stop] for stop in stops}
+        self._by_name: dict[str, list[Stop]] = {}
+        for stop in stops:
+            self._by_name.setdefault(normalize_search_text(stop.name), []).append(stop)
+
+    def find_stops(self, text: str) -> list[Stop]:
+        named_stops = self._by_name.get(normalize_search_text(text))
+        return named_stops or self._by_position.get(parse_integer(text), [])
+
+
 def check_reference(reference: str) -> None:
     if _parse_text("external_reference", reference, MAX_NAME_LENGTH) is None:
         raise _build_cell_error("missing_value", "external_reference", reference)
@@ -35,9 +51,7 @@ def get_passenger_name(cells: Cells) -> str:
     return " ".join(filter(None, [cells["passenger_name"], cells["last_name"]]))
 
 
-def parse_booking_values(
-    cells: Cells, stops: Sequence[Stop], booking: Booking | None
-) -> dict[str, Any]:
+def parse_booking_values(cells: Cells, stops: StopIndex, booking: Booking | None) -> dict[str, Any]:
     """Return the values that the row gives `booking`, or a new booking if it is None."""
     if is_cancellation(cells):
         return {"state": BookingState.CANCELLED}
@@ -75,13 +89,9 @@ def _parse_count(field: str, text: str) -> int | None:
     return count
 
 
-def _resolve_stop_ids(
-    cells: Cells, stops: Sequence[Stop], booking: Booking | None
-) -> dict[str, Any]:
+def _resolve_stop_ids(cells: Cells, stops: StopIndex, booking: Booking | None) -> dict[str, Any]:
     """Find the one journey that the stop cells can mean, on a route that may repeat a name."""
-    current_ids = (
-        (booking.board_stop_id, booking.alight_stop_id) if booking else (stops[0].id, stops[-1].id)
-    )
+    current_ids = (booking.board_stop_id, booking.alight_stop_id) if booking else stops.end_ids
     board_stops = _find_stops("board_stop", cells, stops, current_ids[0])
     alight_stops = _find_stops("alight_stop", cells, stops, current_ids[1])
     journeys = [
@@ -100,14 +110,9 @@ def _resolve_stop_ids(
     return {"board_stop_id": journeys[0][0], "alight_stop_id": journeys[0][1]}
 
 
-def _find_stops(field: str, cells: Cells, stops: Sequence[Stop], default_id: UUID) -> list[Stop]:
-    """Return the stops with the cell's name, or else the stop at its one-based position."""
+def _find_stops(field: str, cells: Cells, stops: StopIndex, default_id: UUID) -> list[Stop]:
     text = cells[field]
-    if not text:
-        return [stop for stop in stops if stop.id == default_id]
-    name, position = normalize_search_text(text), parse_integer(text)
-    matches = [stop for stop in stops if normalize_search_text(stop.name) == name]
-    matches = matches or [stop for stop in stops if stop.seq + 1 == position]
+    matches = stops.find_stops(text) if text else stops.by_id.get(default_id)
     if not matches:
         raise _build_cell_error("unknown_stop", field, text)
     return matches

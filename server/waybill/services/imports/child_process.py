@@ -7,7 +7,6 @@ priority and a memory limit, and gevent waits for it cooperatively.
 
 import os
 import pickle
-import resource
 import signal
 import subprocess
 import sys
@@ -64,20 +63,28 @@ def _build_resource_error(limit: str) -> RuleError:
     return RuleError("import_too_complex", f"reading the file needs over {limit}", field="file")
 
 
-def _serve_request() -> None:
-    os.nice(NICENESS)
-    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
-    if sys.platform == "linux":  # macOS rejects an address space limit this low.
+def _limit_resources() -> None:
+    # macOS rejects an address space limit this low, and Windows has no `resource` module.
+    if sys.platform == "linux":
+        import resource
+
+        os.nice(NICENESS)
+        resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
         resource.setrlimit(resource.RLIMIT_AS, (MAX_READER_MEMORY_BYTES, MAX_READER_MEMORY_BYTES))
+
+
+def _serve_request() -> None:
     reader, content, options = pickle.load(sys.stdin.buffer)
+    result = error_arguments = None
     try:
-        response = (reader(content, options), None)
+        result = reader(content, options)
     except RuleError as error:
-        response = (None, (error.code, error.message, error.field, error.details))
+        error_arguments = (error.code, error.message, error.field, error.details)
     except MemoryError:
         sys.exit(OUT_OF_MEMORY_EXIT_CODE)
-    pickle.dump(response, sys.stdout.buffer)
+    pickle.dump((result, error_arguments), sys.stdout.buffer)
 
 
 if __name__ == "__main__":
+    _limit_resources()
     _serve_request()
