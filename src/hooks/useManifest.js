@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { api } from '../store/api';
-import { selectIsStaff } from '../store/session/sessionSlice';
-import { getCacheTime } from '../store/trips/offlineCache';
+import { selectCacheTimes } from '../store/trips/offlineCache';
 import { selectManifest } from '../store/trips/tripSelectors';
 import { selectQueryError, useLoadState } from './useLoadState';
 
@@ -15,11 +14,11 @@ const NO_BOOKINGS = [];
 export function useManifest(tripId) {
   const query = api.useSyncManifestQuery(tripId, { selectFromResult: selectQueryError });
   const manifest = useSelector((state) => selectManifest(state, tripId));
-  const isStaff = useSelector(selectIsStaff);
+  const savedAt = useSelector((state) => selectCacheTimes(state)[tripId] ?? null);
   return {
     trip: manifest?.trip,
     bookings: manifest?.bookings ?? NO_BOOKINGS,
-    savedAt: isStaff ? null : getCacheTime(manifest),
+    savedAt,
     ...useLoadState({ ...query, hasData: Boolean(manifest) }),
   };
 }

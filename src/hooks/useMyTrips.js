@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { api } from '../store/api';
-import { getCacheTime } from '../store/trips/offlineCache';
-import { selectStoredManifests, selectTripList } from '../store/trips/tripsSlice';
+import { selectCacheTimes } from '../store/trips/offlineCache';
+import { selectTripList } from '../store/trips/tripsSlice';
 import { selectQueryError, useLoadState } from './useLoadState';
 import { useTripOverlay } from './useTripOverlay';
 
@@ -13,11 +13,11 @@ const NO_TRIPS = [];
 export function useMyTrips() {
   const query = api.useSyncMyTripsQuery(undefined, { selectFromResult: selectQueryError });
   const list = useSelector(selectTripList);
-  const manifests = useSelector(selectStoredManifests);
+  const cacheTimes = useSelector(selectCacheTimes);
   const overlaidTrips = useTripOverlay(list ?? NO_TRIPS);
   const trips = useMemo(
-    () => overlaidTrips.map((trip) => ({ ...trip, saved_at: getCacheTime(manifests[trip.id]) })),
-    [overlaidTrips, manifests],
+    () => overlaidTrips.map((trip) => ({ ...trip, saved_at: cacheTimes[trip.id] ?? null })),
+    [overlaidTrips, cacheTimes],
   );
   return { trips, ...useLoadState({ ...query, hasData: list !== null }) };
 }

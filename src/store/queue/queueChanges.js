@@ -29,9 +29,9 @@ export const recordAnswers = (session, answers) => async (dispatch) => {
   dispatch(actionsAnswered(answers));
   const keptActions = answers.filter(({ isRemoved }) => !isRemoved).map(({ action }) => action);
   const removedIds = answers.filter(({ isRemoved }) => isRemoved).map(({ action }) => action.id);
+  // The cache comes first: a stored action stays pending until the stored manifest shows it.
+  if (!(await dispatch(saveCache(session)))) return false;
   try {
-    // The cache comes first: a stored action stays pending until the stored manifest shows it.
-    await dispatch(saveCache(session));
     await session.queueStorage.save(keptActions);
     await session.queueStorage.remove(removedIds);
     return true;

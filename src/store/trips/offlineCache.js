@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 
 import { isRunning } from '../../utils/statusRules';
@@ -7,7 +8,12 @@ import { combineStops, watchState } from '../listeners';
 import { INBOX_QUERY, selectCachedInbox } from '../messages/inboxSlice';
 import { selectPendingActions } from '../queue/queueSelectors';
 import { selectIsStaff } from '../session/sessionSlice';
-import { selectStoredManifests, selectTripList } from './tripsSlice';
+import {
+  cacheWriteEnded,
+  selectHasUnsavedCache,
+  selectStoredManifests,
+  selectTripList,
+} from './tripsSlice';
 
 const CACHE_HORIZON_HOURS = 48;
 const MANIFEST_PREFIX = 'manifest:';
@@ -18,10 +24,17 @@ function isCachedTrip(trip, now) {
   return dayjs(trip.depart_at).diff(now, 'hour', true) <= CACHE_HORIZON_HOURS;
 }
 
-/** Returns when a captain's `manifest` was fetched if it is kept for offline use, otherwise null. */
-export function getCacheTime(manifest) {
-  return manifest && isCachedTrip(manifest.trip, manifest.savedAt) ? manifest.savedAt : null;
-}
+/** Selects `savedAt` by trip id, for the manifests that are ready for offline use. */
+export const selectCacheTimes = createSelector(
+  [selectStoredManifests, selectIsStaff, selectHasUnsavedCache],
+  (manifests, isStaff, hasUnsavedCache) => {
+    if (isStaff || hasUnsavedCache) return {};
+    const cachedManifests = Object.values(manifests).filter(({ trip, savedAt }) =>
+      isCachedTrip(trip, savedAt),
+    );
+    return Object.fromEntries(cachedManifests.map(({ trip, savedAt }) => [trip.id, savedAt]));
+  },
+);
 
 export function selectCachedTripIds(state) {
   const now = getServerTime(state);
@@ -59,9 +72,15 @@ export function parseCache({ trips, inbox = null, ...manifestsByName }, account)
   };
 }
 
-/** Resolves once storage holds the current state, and rejects with `storage_error` otherwise. */
-export const saveCache = (session) => async (_dispatch, getState) => {
-  if (!session.isClosed()) await session.cacheStorage.replace(selectCacheValues(getState()));
+/** Resolves to whether storage holds the current state. The next call repeats a failed write. */
+export const saveCache = (session) => async (dispatch, getState) => {
+  if (session.isClosed()) return false;
+  const isSaved = await session.cacheStorage.replace(selectCacheValues(getState())).then(
+    () => true,
+    () => false,
+  );
+  dispatch(cacheWriteEnded({ isSaved }));
+  return isSaved;
 };
 
 /** Subscribes to the manifest of each cached trip, so that it is refetched like one on screen. */
@@ -93,8 +112,7 @@ export const startOfflineCache =
     const session = sessions.getRequired();
     const cachedSelectors = [selectTripList, selectStoredManifests, selectCachedInbox];
     const stopCache = combineStops(
-      // The next change writes again what a failed write left out.
-      watchState(dispatch, cachedSelectors, () => dispatch(saveCache(session)).catch(() => {})),
+      watchState(dispatch, cachedSelectors, () => dispatch(saveCache(session))),
       dispatch(api.endpoints.listPages.initiate(INBOX_QUERY)).unsubscribe,
     );
     if (selectIsStaff(getState())) return stopCache;

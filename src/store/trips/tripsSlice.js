@@ -49,7 +49,7 @@ function applyReceipt(state, tripId, { revision, trip, booking, note }) {
  */
 export const tripsSlice = createSlice({
   name: 'trips',
-  initialState: { list: null, manifests: {} },
+  initialState: { list: null, manifests: {}, hasUnsavedCache: false },
   reducers: {
     tripListReceived(state, { payload: trips }) {
       const heldById = new Map(original(state).list?.map((trip) => [trip.id, trip]));
@@ -69,6 +69,9 @@ export const tripsSlice = createSlice({
       };
       updateListRow(state, trip);
     },
+    cacheWriteEnded(state, { payload: { isSaved } }) {
+      state.hasUnsavedCache = !isSaved;
+    },
     tripAccessLost(state, { payload: tripId }) {
       delete state.manifests[tripId];
       if (state.list) state.list = state.list.filter(({ id }) => id !== tripId);
@@ -76,18 +79,25 @@ export const tripsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, (_state, { payload: { cache } }) => cache.trips)
+      .addCase(signedIn, (state, { payload: { cache } }) => ({ ...state, ...cache.trips }))
       .addCase(actionsAnswered, (state, { payload: answers }) => {
         for (const { action, receipt } of answers) {
           if (action.tripId && receipt) applyReceipt(state, action.tripId, receipt);
         }
       }),
   selectors: {
+    selectHasUnsavedCache: (state) => state.hasUnsavedCache,
     selectTripList: (state) => state.list,
     selectStoredManifests: (state) => state.manifests,
     selectStoredManifest: (state, tripId) => state.manifests[tripId],
   },
 });
 
-export const { tripListReceived, manifestReceived, tripAccessLost } = tripsSlice.actions;
-export const { selectTripList, selectStoredManifests, selectStoredManifest } = tripsSlice.selectors;
+export const { tripListReceived, manifestReceived, cacheWriteEnded, tripAccessLost } =
+  tripsSlice.actions;
+export const {
+  selectHasUnsavedCache,
+  selectTripList,
+  selectStoredManifests,
+  selectStoredManifest,
+} = tripsSlice.selectors;

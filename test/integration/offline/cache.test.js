@@ -1,6 +1,7 @@
 import { selectCachedInbox } from '../../../src/store/messages/inboxSlice';
 import { selectPendingActions } from '../../../src/store/queue/queueSelectors';
 import { signOut } from '../../../src/store/session/accountActions';
+import { selectCacheTimes } from '../../../src/store/trips/offlineCache';
 import { changeStatus } from '../../../src/store/trips/tripActions';
 import { selectTripList } from '../../../src/store/trips/tripsSlice';
 import { editTrip, setUpOfflineSuite } from '../../support/jest/offline/suite';
@@ -14,6 +15,12 @@ function failStorageReads({ services: { storage } }, keyPart) {
     if (key.includes(keyPart)) throw new Error('Row too big to fit into CursorWindow');
     return storage.values.get(key) ?? null;
   });
+}
+
+function failStorageWrites({ services: { storage } }) {
+  const write = storage.multiSet.getMockImplementation();
+  storage.multiSet.mockRejectedValue(new Error('Disk full'));
+  return () => storage.multiSet.mockImplementation(write);
 }
 
 async function restartOffline(device) {
@@ -68,6 +75,18 @@ test('a scan that the server answered is still known after an offline start', as
   await restartOffline(device);
 
   expect((await device.scan(bookings[0])).result).toBe('already_used');
+});
+
+test('a trip is not ready offline while its manifest cannot be stored', async () => {
+  const { trip, device } = await prepareTrip();
+  const restoreStorage = failStorageWrites(device);
+  await device.sync();
+  expect(device.select(selectCacheTimes)).toEqual({});
+
+  restoreStorage();
+  await device.sync();
+
+  expect(Object.keys(device.select(selectCacheTimes))).toEqual([trip.id]);
 });
 
 test('passenger data stays until the trip is over and synced, and no longer', async () => {
