@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 
 import { colors, radii, sizes } from '../styles/tokens';
 import { FeedbackContext } from '../utils/uiContexts';
@@ -34,18 +34,17 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>
-        <OverlayHost onOverlayOpen={hideSnackbar}>
-          {children}
-          {confirmation && (
-            <ConfirmDialog
-              {...confirmation.dialogProps}
-              onConfirm={() => closeDialog(true)}
-              onCancel={() => closeDialog(false)}
-            />
-          )}
-        </OverlayHost>
-      </Portal.Host>
+      <OverlayHost onOverlayOpen={hideSnackbar}>
+        {children}
+        {confirmation && (
+          <ConfirmDialog
+            {...confirmation.dialogProps}
+            onConfirm={() => closeDialog(true)}
+            onCancel={() => closeDialog(false)}
+          />
+        )}
+      </OverlayHost>
+
       {snackbar && (
         <Snackbar
           visible

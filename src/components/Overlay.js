@@ -1,4 +1,4 @@
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent, useId } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -12,13 +12,14 @@ import { OverlayContext } from './OverlayHost';
  * they have no access to the screen's navigation context.
  */
 export function Overlay({ label, role = 'dialog', onDismiss, children }) {
-  const registerOverlay = use(OverlayContext);
+  const id = useId();
+  const { topOverlayId, registerOverlay } = use(OverlayContext);
   const dismiss = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
     Keyboard.dismiss();
-    return registerOverlay();
-  }, [registerOverlay]);
+    return registerOverlay(id);
+  }, [registerOverlay, id]);
 
   // Subscribes once: the newest listener is asked first, and that must be the topmost overlay.
   useEffect(() => {
@@ -34,7 +35,8 @@ export function Overlay({ label, role = 'dialog', onDismiss, children }) {
     <Portal>
       <View
         role={role}
-        aria-modal
+        aria-modal={id === topOverlayId}
+        aria-hidden={id !== topOverlayId}
         aria-label={label}
         onAccessibilityEscape={onDismiss}
         style={StyleSheet.absoluteFill}

@@ -53,6 +53,14 @@ test('the back button cancels a dialog and leaves the sheet under it open', asyn
   expect(screen.getByText('Seat 3')).toBeOnTheScreen();
 });
 
+test('a screen reader cannot reach the sheet behind a dialog', async () => {
+  await openSheet();
+  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await screen.findByText('Sure?');
+
+  expect(screen.queryByText('Seat 3')).toBeNull();
+});
+
 test('a screen reader cannot reach the screen behind a sheet', async () => {
   await openSheet();
   expect(screen.queryByRole('button', { name: 'Open seat' })).toBeNull();

@@ -1,24 +1,35 @@
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-/** Holds `registerOverlay()`, which returns the function that unregisters it. */
+/** Holds `topOverlayId`, and `registerOverlay(id)`, which returns the function that undoes it. */
 export const OverlayContext = createContext(null);
 
-/** Hides its children from screen readers while an Overlay is open; TalkBack has no modal flag. */
+/** Tracks the open overlays, so that only the top layer is exposed: TalkBack has no modal flag. */
 export function OverlayHost({ onOverlayOpen, children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
+  const topOverlayId = overlayIds.at(-1);
 
-  const registerOverlay = useCallback(() => {
-    onOverlayOpen();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [onOverlayOpen]);
+  const registerOverlay = useCallback(
+    (id) => {
+      onOverlayOpen();
+      setOverlayIds((ids) => [...ids, id]);
+      return () => setOverlayIds((ids) => ids.filter((openId) => openId !== id));
+    },
+    [onOverlayOpen],
+  );
+  const overlays = useMemo(
+    () => ({ topOverlayId, registerOverlay }),
+    [topOverlayId, registerOverlay],
+  );
 
   return (
-    <OverlayContext value={registerOverlay}>
-      <View aria-hidden={overlayCount > 0} style={styles.host}>
-        {children}
-      </View>
+    <OverlayContext value={overlays}>
+      <Portal.Host>
+        <View aria-hidden={overlayIds.length > 0} style={styles.host}>
+          {children}
+        </View>
+      </Portal.Host>
     </OverlayContext>
   );
 }
