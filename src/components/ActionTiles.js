@@ -1,17 +1,15 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Row } from './Row';
-
-const LARGE_FONT_SCALE = 1.15;
+import { useHasLargeText } from './useHasLargeText';
 
 /** Four shortcuts a row, or two when the system text is large. */
 export function ActionTiles({ actions }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > LARGE_FONT_SCALE ? '45%' : '21%';
+  const flexBasis = useHasLargeText() ? '45%' : '21%';
 
   return (
     <Row wrap gap="sm" align="stretch">

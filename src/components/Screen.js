@@ -69,7 +69,7 @@ function Footer({ bottomInset, children }) {
   if (!children) return <View style={{ height: bottomInset }} />;
   return (
     <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
-      <Stack gap="sm" style={styles.readable}>
+      <Stack gap="sm" style={[styles.readable, styles.footerContent]}>
         {children}
       </Stack>
     </View>
@@ -120,8 +120,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   formContent: { gap: spacing.lg },
   readable: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+  footerContent: { paddingHorizontal: spacing.lg },
   footer: {
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.divider,
