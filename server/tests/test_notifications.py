@@ -141,6 +141,17 @@ def test_notice_keeps_the_time_of_its_first_reading(
     assert read_times[1] == read_times[2] is not None
 
 
+def test_reading_a_conflict_refreshes_its_trip(operator_client, operator, trip, gateways):
+    kind = NotificationKind.CONFLICT
+    save(Notification(account=operator, kind=kind, trip=trip, title="Check", body="Seat 5"))
+
+    operator_client.post("/notifications/read", json={"trip_id": trip.id})
+
+    assert [item["trip_id"] for item in gateways.events.get_payloads("trip:updated")] == [
+        str(trip.id)
+    ]
+
+
 def test_notices_include_cancellations_and_no_notes(operator_client, captain_client, trip):
     captain_client.post(f"/trips/{trip.id}/notes", json={"category": "other", "text": "Fog"})
     cancellation = {"version": 1, "status": "cancelled", "cancel_reason": "Road closed"}

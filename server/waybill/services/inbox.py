@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from waybill.clock import get_current_time
 from waybill.gateways.rooms import get_account_room
-from waybill.models import Notification, Trip, db
+from waybill.models import Notification, NotificationKind, Trip, db
 from waybill.services.access import Actor
 from waybill.services.events import get_staff_rooms, publish_trip_updated
 from waybill.services.notifications import NOTICE_KINDS, describe_notification
@@ -17,6 +17,8 @@ from waybill.services.pagination import paginate
 from waybill.services.transaction import publish_event
 
 MAX_UNREAD_COUNT = 1000
+# While unread, these kinds mark their trip as needing action.
+ATTENTION_KINDS = (*NOTICE_KINDS, NotificationKind.CONFLICT)
 
 
 def list_notifications(actor: Actor, cursor: str | None, limit: int) -> dict[str, Any]:
@@ -63,8 +65,8 @@ def mark_notifications_read(
         return
 
     rooms = [get_account_room(actor.account_id)]
-    if notice_trip_ids := {row.trip_id for row in rows if row.kind in NOTICE_KINDS}:
+    if trip_ids := {row.trip_id for row in rows if row.kind in ATTENTION_KINDS}:
         rooms += get_staff_rooms(actor.company_id)
-        for trip in db.session.scalars(select(Trip).where(Trip.id.in_(notice_trip_ids))):
+        for trip in db.session.scalars(select(Trip).where(Trip.id.in_(trip_ids))):
             publish_trip_updated(trip)
     publish_event(rooms, "notification:read", {"account_id": actor.account_id})
