@@ -183,13 +183,11 @@ test('a trip is repeated on every day of the next week', async ({ company, openA
   await press(operator, 'Create 7 trips');
 
   await expect(getText(operator, '7 trips created')).toBeVisible();
-  await expect(captain.page.getByText(/7 .*trips/)).toBeVisible();
+  await expect(getText(captain, '7 new trips assigned')).toBeVisible();
   const { items } = await company.operator.request('GET', '/trips');
-  expect(
-    items
-      .map((item) => Date.parse(item.depart_at) - Date.parse(trip.depart_at))
-      .map((ms) => Math.round(ms / 60_000 / MINUTES_PER_DAY)),
-  ).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
+  expect(items.map((item) => item.depart_at)).toEqual(
+    Array.from({ length: 8 }, (_, day) => addMinutes(trip.depart_at, day * MINUTES_PER_DAY)),
+  );
 });
 
 test('a captain scans the ticket that was shared as a PDF', async ({ company, openApp, page }) => {

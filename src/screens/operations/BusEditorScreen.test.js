@@ -100,6 +100,19 @@ test('stays editable offline, with Save disabled and the reason', async () => {
   expect(screen.getByLabelText('Seats')).toHaveDisplayValue('40');
 });
 
+test('asks before discarding the input', async () => {
+  const { getCurrentRoute } = await renderNewBus();
+  await fillBus();
+  await pressButton('Back');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Seats')).toHaveDisplayValue('40');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+});
+
 test('offers Retry when the bus does not load', async () => {
   const { fakeApi } = await renderSavedBus({
     'GET /buses/:busId': createErrorResponse(500, 'internal_error'),

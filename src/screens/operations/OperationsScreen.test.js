@@ -116,6 +116,25 @@ describe('an operator', () => {
     expect(getCurrentRoute().name).toBe(expectedScreen);
   });
 
+  test('loads the next page at the end of a list', async () => {
+    await renderOperator({
+      'GET /buses': ({ query }) =>
+        query.cursor
+          ? buildPage([buildBus({ plate: 'WB 99' })])
+          : buildPage([buildBus()], { next_cursor: 'second' }),
+    });
+    await pressControl('tab', 'Buses');
+
+    expect(await screen.findByText('WB 99')).toBeOnTheScreen();
+  });
+
+  test('is told when the trips load but those that need action do not', async () => {
+    await renderOperator({ 'GET /dashboard': createErrorResponse(500, 'internal_error') });
+
+    expect(await screen.findByText('This list is incomplete')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/^Kolkata/)).toHaveLength(2);
+  });
+
   test('picks the trip of a new booking', async () => {
     const { getCurrentRoute } = await renderOperator();
     await pressButton('Create');

@@ -37,5 +37,5 @@ export function DayFigures({ dashboard, dayLabel }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, gap: 0, padding: spacing.md },
+  figure: { flexGrow: 1, gap: 0, padding: spacing.md, paddingRight: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
 import { PagedList } from '../../../components/PagedList';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
@@ -13,6 +14,7 @@ import { TripCard } from '../../../components/TripCard';
 import { useDetailNavigation } from '../../../hooks/useDetailNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../styles/tokens';
+import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatRelativeDay } from '../../../utils/time';
 import { getNoMatchesState } from '../emptyStates';
 import { useSearch } from '../useSearch';
@@ -115,7 +117,20 @@ export function TripsTab({ companyId, onCreate }) {
       renderItem={renderRow}
       getItemType={(item) => item.type}
       ListHeaderComponent={
-        needsSetup ? null : <Stack style={styles.header}>{renderControls()}</Stack>
+        needsSetup ? null : (
+          <Stack style={styles.header}>
+            {renderControls()}
+            {list.error && rows.length > 0 && (
+              <Notice
+                tone="danger"
+                title="This list is incomplete"
+                message={getErrorMessage(list.error)}
+                actionLabel="Retry"
+                onAction={list.refetch}
+              />
+            )}
+          </Stack>
+        )
       }
       empty={renderEmptyState()}
     />

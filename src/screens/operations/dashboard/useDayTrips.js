@@ -1,3 +1,4 @@
+import { useLoadState } from '../../../hooks/useLoadState';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useTripOverlay } from '../../../hooks/useTripOverlay';
 import { api } from '../../../store/api';
@@ -26,21 +27,17 @@ export function useDayTrips({ companyId, day, isToday, search }) {
   const dashboard = dashboardQuery.currentData;
   const attentionTrips = useTripOverlay(dashboard?.attention_trips ?? NO_TRIPS);
 
-  function refetch() {
-    dashboardQuery.refetch();
-    return tripList.refetch();
-  }
+  const dashboardState = useLoadState({ ...dashboardQuery, hasData: Boolean(dashboard) });
 
-  const isLoading = tripList.isLoading || (!dashboard && dashboardQuery.isFetching);
   return {
     dashboard,
     attentionTrips,
     list: {
       ...tripList,
       items: trips,
-      isLoading,
-      error: tripList.error ?? dashboardQuery.error,
-      refetch,
+      isLoading: tripList.isLoading || dashboardState.isLoading,
+      error: tripList.error ?? dashboardState.error,
+      refetch: () => Promise.all([tripList.refetch(), dashboardState.refetch()]),
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '../../../components/FormTextField';
@@ -33,7 +33,10 @@ function RouteForm({ route, companyId }) {
   const [deleteRoute] = api.useDeleteRouteMutation();
   const form = useForm({ defaultValues: toRouteValues(route) });
   const { reset, formState } = form;
-  const { errors, dirtyFields, isDirty } = formState;
+  const { errors, isDirty, defaultValues } = formState;
+
+  const stops = useWatch({ control: form.control, name: 'stops' });
+  const hasEditedStops = JSON.stringify(stops) !== JSON.stringify(defaultValues.stops);
 
   // Two lists of stops cannot be merged, so the form follows the server only until it is edited.
   const showSavedRoute = useEffectEvent(() => !isDirty && reset(toRouteValues(route)));
@@ -45,8 +48,8 @@ function RouteForm({ route, companyId }) {
     create: (body) => createRoute({ body: { ...body, company_id: companyId } }).unwrap(),
     update: ({ id }, body) => updateRoute({ routeId: id, body }).unwrap(),
   });
-  const editor = useEditor(form, async ({ name, stops }) => {
-    await saveRecord(route && !dirtyFields.stops ? { name } : { name, stops });
+  const editor = useEditor(form, async ({ name }) => {
+    await saveRecord(route && !hasEditedStops ? { name } : { name, stops });
     return { message: 'Route saved' };
   });
 
@@ -71,7 +74,7 @@ function RouteForm({ route, companyId }) {
           label="Save route"
           warning={
             route &&
-            dirtyFields.stops &&
+            hasEditedStops &&
             'Scheduled trips get these stops, and their captains are notified.'
           }
         />

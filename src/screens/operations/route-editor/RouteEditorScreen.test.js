@@ -85,6 +85,34 @@ test('blocks saving until a moved stop has a later offset, and keeps the stop id
   expect(body.stops.map((stop) => stop.id)).toEqual([first, third, second]);
 });
 
+test('leaves the stops out of a rename', async () => {
+  const { fakeApi } = await renderSavedRoute();
+  await fillField('Route name', 'Night coach');
+  await pressButton('Save route');
+
+  expect(await waitForBodies(fakeApi, UPDATE)).toEqual([{ name: 'Night coach' }]);
+});
+
+test('saves a reordering of two stops with equal offsets', async () => {
+  const stops = buildStops(['Depot', 'Gate', 'Market'].map((name) => ({ name, offset_min: 0 })));
+  const { fakeApi } = await renderSavedRoute(buildRoute({ stops }));
+  await pressButton('Move Market up');
+  await pressButton('Save route');
+
+  const [body] = await waitForBodies(fakeApi, UPDATE);
+  expect(body.stops.map((stop) => stop.name)).toEqual(['Depot', 'Market', 'Gate']);
+});
+
+test('saves the removal of the last stop', async () => {
+  const { fakeApi } = await renderSavedRoute();
+  await pressButton(/^Stop 3,/);
+  await pressButton('Remove stop');
+  await pressButton('Save route');
+
+  const [body] = await waitForBodies(fakeApi, UPDATE);
+  expect(body.stops.map((stop) => stop.name)).toEqual(['Esplanade', 'Berhampore']);
+});
+
 test('inserts a new stop at the chosen position', async () => {
   await renderSavedRoute();
   await addStop({

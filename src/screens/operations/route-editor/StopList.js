@@ -156,7 +156,7 @@ export function StopList({ control, header, footer }) {
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: spacing.xs },
+  header: { marginBottom: spacing.sm },
   label: { flexGrow: 1 },
   footer: { marginTop: spacing.md },
 });

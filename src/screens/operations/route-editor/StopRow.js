@@ -14,7 +14,7 @@ import { describeOffset } from './stopRules';
 export function StopRow({ stop, index, isLast, error, onEdit, onMove }) {
   const caption = joinDetails(
     describeOffset(stop.offset_min),
-    stop.lat !== null && `${stop.lat.toFixed(3)}, ${stop.lon.toFixed(3)}`,
+    stop.lat !== null && `${stop.lat.toFixed(3)},\u00a0${stop.lon.toFixed(3)}`,
   );
 
   return (
@@ -25,7 +25,7 @@ export function StopRow({ stop, index, isLast, error, onEdit, onMove }) {
         onPress={() => onEdit(index)}
         style={styles.summary}
       >
-        <IconTile text={index + 1} tone={error ? 'danger' : 'accent'} size={44} />
+        <IconTile text={index + 1} tone={error ? 'danger' : 'accent'} size={40} />
         <Stack fill gap={2}>
           <AppText>{stop.name || 'Unnamed stop'}</AppText>
           {caption ? <AppText variant="caption">{caption}</AppText> : null}
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
   },

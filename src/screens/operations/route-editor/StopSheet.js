@@ -1,11 +1,10 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
-import { Stack } from '../../../components/Stack';
 import { requireText } from '../../../utils/formRules';
 import { MAX_NAME_LENGTH, requireInteger } from '../editors/formValues';
 import { useGuardedDismiss } from '../editors/useGuardedDismiss';
@@ -14,7 +13,11 @@ import { describeOffset, MAX_OFFSET_MINUTES, parseCoordinate } from './stopRules
 // The decimal pad of iOS has no minus sign.
 const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+const MIN_COORDINATE_WIDTH = 130;
+
 function CoordinateField({ limit, pairedName, ...fieldProps }) {
+  const { fontScale } = useWindowDimensions();
+
   function validate(text, values) {
     const coordinate = parseCoordinate(text);
     if (coordinate === null) return !values[pairedName].trim() || 'Enter both or neither';
@@ -22,14 +25,13 @@ function CoordinateField({ limit, pairedName, ...fieldProps }) {
   }
 
   return (
-    <Stack fill>
-      <FormTextField
-        placeholder="Optional"
-        keyboardType={SIGNED_DECIMAL_KEYBOARD}
-        rules={{ validate, deps: [pairedName] }}
-        {...fieldProps}
-      />
-    </Stack>
+    <FormTextField
+      style={{ flexGrow: 1, flexBasis: MIN_COORDINATE_WIDTH * fontScale }}
+      placeholder="Optional"
+      keyboardType={SIGNED_DECIMAL_KEYBOARD}
+      rules={{ validate, deps: [pairedName] }}
+      {...fieldProps}
+    />
   );
 }
 
@@ -84,7 +86,7 @@ export function StopSheet({ stop, index, positionCount, onSave, onRemove, onDism
         hint={/^\d+$/.test(offsetText) && describeOffset(Number(offsetText))}
         inputMode="numeric"
       />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <CoordinateField
           control={control}
           name="lat"
