@@ -10,7 +10,7 @@ export const FIELD_LABELS = {
   lon: 'Longitude',
   sequence: 'Stop order',
   external_reference: 'Reference',
-  passenger_name: 'Passenger name',
+  passenger_name: 'Name',
   last_name: 'Last name',
   seat: 'Seat',
   board_stop: 'Boarding stop',
