@@ -7,55 +7,68 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useHasLargeText } from './useHasLargeText';
 
 const NODE_AREA_SIZE = 24;
 const TIME_CHARACTER_WIDTH = 9.5;
-const MAX_TIME_SCALE = 1.3;
 
-/** `stops` are {id, name, time, caption}. The bus is drawn on the stop at `currentIndex`. */
+/** Lets a caption wrap only after the dot between its details. */
+const keepDetailsWhole = (caption) => caption.replace(/([^·]) /g, '$1\u00a0');
+
+/**
+ * Shows the first `visibleCount` of `stops`, which are {id, name, time, caption}. The bus is drawn
+ * on the stop at `currentIndex`.
+ */
 export function StopTimeline({ stops, currentIndex, visibleCount = stops.length }) {
   const { fontScale } = useWindowDimensions();
-  const times = stops.map((stop) => formatTime(stop.time));
   // One width for every row keeps the rail straight when 12-hour times differ in length.
-  const timeWidth =
-    Math.max(...times.map((time) => time.length)) *
-    TIME_CHARACTER_WIDTH *
-    Math.min(fontScale, MAX_TIME_SCALE);
+  const timeLength = Math.max(0, ...stops.map((stop) => formatTime(stop.time).length));
 
   return (
     <View>
-      {stops.slice(0, visibleCount).map((stop, index) => {
-        const isLast = index === stops.length - 1;
-        return (
-          <Row
-            key={stop.id}
-            accessible
-            role="group"
-            gap="sm"
-            align="stretch"
-            aria-label={joinDetails(times[index], stop.name, stop.caption)}
-          >
-            <AppText
-              variant="bodySmall"
-              isTabular
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TIME_SCALE}
-              style={[styles.time, { width: timeWidth }]}
-            >
-              {times[index]}
-            </AppText>
-            <Stack gap={0} align="center">
-              <StopNode isCurrent={index === currentIndex} isTerminus={index === 0 || isLast} />
-              {!isLast && <View style={styles.rail} />}
-            </Stack>
-            <Stack fill gap={0} style={[styles.text, !isLast && styles.textAboveNext]}>
-              <AppText>{stop.name}</AppText>
-              {stop.caption ? <AppText variant="caption">{stop.caption}</AppText> : null}
-            </Stack>
-          </Row>
-        );
-      })}
+      {stops.slice(0, visibleCount).map((stop, index) => (
+        <StopRow
+          key={stop.id}
+          stop={stop}
+          timeWidth={timeLength * TIME_CHARACTER_WIDTH * fontScale}
+          isFirst={index === 0}
+          isLast={index === stops.length - 1}
+          isCurrent={index === currentIndex}
+        />
+      ))}
     </View>
+  );
+}
+
+function StopRow({ stop: { name, time, caption }, timeWidth, isFirst, isLast, isCurrent }) {
+  const hasLargeText = useHasLargeText();
+  const timeText = (
+    <AppText variant="bodySmall" isTabular style={[styles.time, { width: timeWidth }]}>
+      {formatTime(time)}
+    </AppText>
+  );
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={joinDetails(formatTime(time), name, caption)}
+      gap="sm"
+      align="stretch"
+    >
+      {!hasLargeText && timeText}
+      <Stack gap={0} align="center">
+        <StopNode isCurrent={isCurrent} isTerminus={isFirst || isLast} />
+        {!isLast && <View style={styles.rail} />}
+      </Stack>
+      <Stack fill gap={0} style={[styles.text, !isLast && styles.textAboveNext]}>
+        {hasLargeText && timeText}
+        <AppText>{name}</AppText>
+        {caption ? (
+          <AppText variant="caption">{hasLargeText ? caption : keepDetailsWhole(caption)}</AppText>
+        ) : null}
+      </Stack>
+    </Row>
   );
 }
 

@@ -29,6 +29,14 @@ async function scrollAndCapture({ page, capture }, text, name) {
   await capture(name);
 }
 
+/** Runs in the page. expo-localization reads `hourCycle`, which Chromium leaves out by default. */
+function installTwelveHourClock() {
+  const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+  Intl.DateTimeFormat.prototype.resolvedOptions = function getResolvedOptions() {
+    return { ...resolvedOptions.call(this), hourCycle: 'h12' };
+  };
+}
+
 test('My trips without data', async ({ company, openApp }) => {
   let release;
   let restore;
@@ -118,7 +126,9 @@ test('Trip detail for an operator', async ({ company, openApp }) => {
 
 test('a 12-hour clock', async ({ company, openApp }) => {
   await createBoardingTrip(company);
-  const device = await openApp(company.captain, { locale: 'en-US' });
+  const device = await openApp(company.captain, {
+    beforeStart: ({ page }) => page.addInitScript(installTwelveHourClock),
+  });
   await captureWhenShown(device, /Ready offline.*[AP]M/, 'my-trips-12-hour');
   await openTrip(device.page);
   await device.capture('trip-detail-12-hour');

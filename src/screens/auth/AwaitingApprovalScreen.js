@@ -50,16 +50,7 @@ export default function AwaitingApprovalScreen() {
   }
 
   return (
-    <Screen
-      contentStyle={heroContentStyle}
-      footer={
-        <>
-          {notice && <Notice {...notice} />}
-          <Button icon="refresh" label="Refresh" onPress={refreshStatus} isLoading={isChecking} />
-          <Button variant="text" label="Use another account" onPress={() => signOut()} />
-        </>
-      }
-    >
+    <Screen contentStyle={heroContentStyle}>
       <AuthHero {...HEROES[account.status]} />
       <Card>
         <Row wrap justify="space-between">
@@ -74,6 +65,9 @@ export default function AwaitingApprovalScreen() {
           <AppText variant="caption">{account.email}</AppText>
         </Stack>
       </Card>
+      {notice && <Notice {...notice} />}
+      <Button icon="refresh" label="Refresh" onPress={refreshStatus} isLoading={isChecking} />
+      <Button variant="text" label="Use another account" onPress={() => signOut()} />
     </Screen>
   );
 }

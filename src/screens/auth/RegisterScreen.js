@@ -26,7 +26,7 @@ export default function RegisterScreen() {
     <Screen
       layout="form"
       title="Register"
-      caption="You can sign in once your account is approved"
+      caption="New accounts are approved before use"
       footer={
         <>
           {submitError && <Notice tone="danger" message={submitError} />}

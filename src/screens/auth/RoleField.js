@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { ROLES } from '../../utils/labels';
 
 const OPTIONS = [
@@ -15,6 +16,7 @@ const OPTIONS = [
 
 export function RoleField({ control }) {
   const { field } = useController({ control, name: 'role' });
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
 
   return (
     <Stack gap="sm">
@@ -34,7 +36,7 @@ export function RoleField({ control }) {
               accessibilityHint={caption}
               isHighlighted={isSelected}
               onPress={() => field.onChange(role)}
-              style={styles.option}
+              style={[styles.option, { flexBasis }]}
             >
               <Row justify="space-between">
                 <Icon name={icon} color={color} />
@@ -53,5 +55,5 @@ export function RoleField({ control }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, flexBasis: 140 },
+  option: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { AppText } from '../../../components/AppText';
@@ -7,16 +7,15 @@ import { IconTile } from '../../../components/IconTile';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { colors, spacing } from '../../../styles/tokens';
 import { BOOKING_STATES } from '../../../utils/labels';
 import { joinDetails, pluralize } from '../../../utils/text';
 import { SYNC_LABELS, SyncLabel } from '../SyncLabel';
 
-const LARGE_FONT_SCALE = 1.3;
-
 /** Memoised: a scan changes one booking object, and only its row renders again. */
 export const PassengerRow = memo(function PassengerRow({ booking, onSelect, onLongPress }) {
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const state = BOOKING_STATES[booking.state];
   const syncState = booking.state === 'boarded' ? booking.sync_state : undefined;
   const tickets = pluralize(booking.ticket_count, 'ticket');

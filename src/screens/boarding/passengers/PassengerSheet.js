@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -44,7 +45,7 @@ export function PassengerSheet({ trip, booking, actions, onDismiss }) {
       <Card>
         <Row wrap>
           <IconTile text={booking.seat} tone={state.tone} />
-          <Stack fill gap={0}>
+          <Stack gap={0} style={styles.seat}>
             <AppText>{`Seat ${booking.seat}`}</AppText>
             {booking.state === 'boarded' && (
               <>
@@ -72,3 +73,7 @@ export function PassengerSheet({ trip, booking, actions, onDismiss }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  seat: { flexGrow: 1, flexShrink: 1 },
+});

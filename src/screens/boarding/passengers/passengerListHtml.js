@@ -21,7 +21,8 @@ const STYLE = `
   thead th { font-size: 9pt; text-transform: uppercase; border-bottom: 1.5pt solid ${colors.ink}; }
   tbody th { padding-top: 12pt; break-after: avoid; }
   td:first-child { font-weight: bold; }
-  td:nth-child(2), td:nth-child(5) { overflow-wrap: anywhere; }
+  td:nth-child(2) { width: 34%; overflow-wrap: anywhere; }
+  td:nth-child(5) { width: 24%; overflow-wrap: anywhere; }
   td:nth-child(3), td:last-child { white-space: nowrap; }
 `;
 

@@ -12,7 +12,7 @@ import { describeScanWindow } from '../scanWindow';
 import { SyncLabel } from '../SyncLabel';
 
 // The card shares a fixed area with the camera, and its type is large to begin with.
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.2;
 const MAX_LARGE_NAME_LENGTH = 24;
 
 /** The verdict of the last `scan`. Before one, it says what to do or why scanning is closed. */

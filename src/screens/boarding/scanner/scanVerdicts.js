@@ -28,7 +28,8 @@ const RESULT_DESCRIBERS = {
     detail: describeBooking(booking),
   }),
   wrong_trip: ({ booking_trip_depart_at: departAt }) => ({
-    headline: `Booked for ${departAt ? formatDateTime(departAt) : 'another trip'}`,
+    headline: departAt && `For ${formatDateTime(departAt)}`,
+    detail: 'This ticket belongs to another trip.',
   }),
   cancelled: ({ booking }) => ({
     headline: 'This ticket is no longer valid',
