@@ -24,8 +24,8 @@ class ConsoleMailGateway:
 class InProcessJobQueue:
     """Runs each job in a greenlet, in place of a Celery worker."""
 
-    def enqueue(self, name: str, **arguments: Any) -> None:
-        gevent.spawn(run_job, current_app._get_current_object(), name, **arguments)
+    def enqueue(self, name: str) -> None:
+        gevent.spawn(run_job, current_app._get_current_object(), name)
 
 
 def schedule_periodic_jobs(app: Flask) -> None:

@@ -36,5 +36,6 @@ export const links = {
 export const systemNotifications = {
   requestPermission: async () => true,
   show: async (notification) => recordCall('showNotification', notification),
+  dismissAll: async () => recordCall('dismissNotifications'),
   onOpen: () => () => {},
 };

@@ -50,5 +50,10 @@ export function createSystemNotifications() {
       shouldSetBadge: false,
     }),
   });
-  return { requestPermission, show, onOpen };
+  return {
+    requestPermission,
+    show,
+    onOpen,
+    dismissAll: Notifications.dismissAllNotificationsAsync,
+  };
 }

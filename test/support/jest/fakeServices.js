@@ -55,6 +55,7 @@ function createFakeSystemNotifications() {
   return {
     requestPermission: jest.fn(async () => true),
     show: jest.fn(async () => {}),
+    dismissAll: jest.fn(async () => {}),
     onOpen: emitter.subscribe,
     open: emitter.emit,
   };

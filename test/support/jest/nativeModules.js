@@ -4,6 +4,7 @@ export function createNotificationsMock() {
     AndroidImportance: { HIGH: 6 },
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     clearLastNotificationResponse: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
     getLastNotificationResponse: jest.fn(() => null),
     getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
     requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
