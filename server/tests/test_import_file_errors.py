@@ -1,11 +1,12 @@
 import contextlib
 import sys
+from datetime import timedelta
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.support.import_files import GTFS_FILES, build_feed, build_workbook, build_zip
+from tests.support.import_files import GTFS_FILES, build_feed, build_workbook, build_zip, read_zip
 from waybill.services.errors import RuleError
 from waybill.services.imports.booking_file import read_booking_file
 from waybill.services.imports.child_process import run_reader
@@ -54,6 +55,14 @@ REFUSED_FILES = {
 @pytest.mark.parametrize(("content", "expected_code"), REFUSED_FILES.values(), ids=REFUSED_FILES)
 def test_unusable_file_is_refused_with_its_cause(content, expected_code):
     assert get_refusal(content).code == expected_code
+
+
+def test_duration_that_python_cannot_hold_is_refused():
+    members = read_zip(build_workbook({"Stops": [["Central", timedelta(days=2)]]}))
+    sheet_name = "xl/worksheets/sheet1.xml"
+    members[sheet_name] = members[sheet_name].replace(b"<v>2</v>", b"<v>1e308</v>")
+
+    assert get_refusal(build_zip(members)).code == "import_damaged_file"
 
 
 def test_unclosed_quote_names_its_row():

@@ -18,15 +18,12 @@ from waybill.services.access import Actor
 from waybill.services.imports.limits import MAX_FILE_BYTES
 from waybill.services.imports.stop_file import StopPreview
 
-# Leaves room for the multipart boundaries and the form fields around a file at the limit.
-MAX_BODY_BYTES = MAX_FILE_BYTES + 16 * 1024
-
 blueprint = Blueprint("imports", __name__)
 
 
 @blueprint.post("/routes/import-preview")
 @authenticate
-@limit_body(MAX_BODY_BYTES)
+@limit_body(MAX_FILE_BYTES)
 @blueprint.arguments(ImportFileSchema, location="files")
 @blueprint.arguments(StopImportFormSchema, location="form")
 @blueprint.response(200, StopImportPreviewSchema)
@@ -39,7 +36,7 @@ def preview_stop_import(
 
 @blueprint.post("/trips/<uuid:trip_id>/bookings/import-preview")
 @authenticate
-@limit_body(MAX_BODY_BYTES)
+@limit_body(MAX_FILE_BYTES)
 @blueprint.arguments(ImportFileSchema, location="files")
 @blueprint.arguments(BookingImportPreviewFormSchema, location="form")
 @blueprint.response(200, BookingImportPreviewSchema)
@@ -52,7 +49,7 @@ def preview_booking_import(
 
 @blueprint.post("/trips/<uuid:trip_id>/bookings/import")
 @authenticate
-@limit_body(MAX_BODY_BYTES)
+@limit_body(MAX_FILE_BYTES)
 @blueprint.arguments(ImportFileSchema, location="files")
 @blueprint.arguments(BookingImportFormSchema, location="form")
 @blueprint.response(200, BookingImportResultSchema)

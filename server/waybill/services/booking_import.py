@@ -14,7 +14,7 @@ from waybill.services.imports.booking_file import BookingFile, read_booking_file
 from waybill.services.imports.child_process import run_reader
 from waybill.services.imports.layout import Layout
 from waybill.services.imports.tables import ImportOptions
-from waybill.services.transaction import rollback_transaction
+from waybill.services.transaction import release_connection
 from waybill.services.trip_lock import lock_accessible_trip
 
 
@@ -55,7 +55,7 @@ def import_bookings(
 def _read_file(actor: Actor, trip_id: UUID, content: bytes, options: ImportOptions) -> BookingFile:
     require_staff(actor)
     get_trip(actor, trip_id)
-    rollback_transaction()  # Returns the connection to the pool while the file is read.
+    release_connection()
     return run_reader(read_booking_file, content, options)
 
 

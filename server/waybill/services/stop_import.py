@@ -6,12 +6,12 @@ from waybill.services.errors import RuleError
 from waybill.services.imports.child_process import run_reader
 from waybill.services.imports.stop_file import StopPreview, read_stop_file
 from waybill.services.imports.tables import ImportOptions
-from waybill.services.transaction import rollback_transaction
+from waybill.services.transaction import release_connection
 
 
 def preview_stop_import(actor: Actor, content: bytes, options: ImportOptions) -> StopPreview:
     require_staff(actor)
-    rollback_transaction()  # Returns the connection to the pool while the file is read.
+    release_connection()
     preview = run_reader(read_stop_file, content, options)
     if len(preview.stops) > MAX_STOP_COUNT:
         raise RuleError(

@@ -28,6 +28,7 @@ DAMAGED_FILE_ERRORS = (
     EOFError,
     NotImplementedError,
     OSError,
+    OverflowError,
     ValueError,
     csv.Error,
     lzma.LZMAError,
