@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -9,6 +10,9 @@ import { useTripOverlay } from './useTripOverlay';
 
 const NO_TRIPS = [];
 
+// Memoised so that an unchanged trip keeps its identity.
+const addCacheTime = weakMapMemoize((trip, savedAt) => ({ ...trip, saved_at: savedAt }));
+
 /** A captain's trips. `saved_at` is the time of the manifest that is ready for offline use. */
 export function useMyTrips() {
   const query = api.useSyncMyTripsQuery(undefined, { selectFromResult: selectQueryError });
@@ -16,7 +20,7 @@ export function useMyTrips() {
   const cacheTimes = useSelector(selectCacheTimes);
   const overlaidTrips = useTripOverlay(list ?? NO_TRIPS);
   const trips = useMemo(
-    () => overlaidTrips.map((trip) => ({ ...trip, saved_at: cacheTimes[trip.id] ?? null })),
+    () => overlaidTrips.map((trip) => addCacheTime(trip, cacheTimes[trip.id] ?? null)),
     [overlaidTrips, cacheTimes],
   );
   return { trips, ...useLoadState({ ...query, hasData: list !== null }) };

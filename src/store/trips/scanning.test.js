@@ -56,6 +56,16 @@ test("the device's result shows after one second without an answer", async () =>
   );
 });
 
+test('a scan changes nothing on screen while it waits for the server', async () => {
+  const app = await startStoreWithTrip({ routes: { 'POST .*': neverRespond } });
+  const manifest = app.select(selectManifest, app.trip.id);
+
+  scanSeat(app, 1);
+  await advanceTime(500);
+
+  expect(app.select(selectManifest, app.trip.id)).toBe(manifest);
+});
+
 test('a scan that cannot be stored is not valid and is not sent', async () => {
   const app = await startStoreWithTrip();
   app.services.storage.multiSet.mockRejectedValueOnce(new Error('Disk full'));

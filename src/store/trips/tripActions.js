@@ -4,7 +4,7 @@ import { canUndoBoarding, getNoShowRefusal } from '../../utils/ticketRules';
 import { getServerTime } from '../connection/connectionSlice';
 import { submitAction } from '../queue/submitAction';
 import { selectIsStaff } from '../session/sessionSlice';
-import { selectManifest } from './tripSelectors';
+import { getLatestManifest } from './tripSelectors';
 
 const SERVER_WAIT_MS = 3_000;
 
@@ -13,7 +13,7 @@ function checkRefusal(code, details) {
 }
 
 export function getRequiredManifest(state, tripId) {
-  const manifest = selectManifest(state, tripId);
+  const manifest = getLatestManifest(state, tripId);
   checkRefusal(!manifest && 'manifest_not_loaded');
   return manifest;
 }

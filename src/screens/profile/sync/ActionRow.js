@@ -30,7 +30,7 @@ export function ActionRow({ action, now }) {
       icon={ICONS[type]}
       tone={tone}
       title={joinDetails(describeAction(action), seat && `seat ${seat}`)}
-      caption={joinDetails(formatTimeOrDateTime(at, now), passengerName ?? tripSummary?.route_name)}
+      caption={joinDetails(passengerName ?? tripSummary?.route_name, formatTimeOrDateTime(at, now))}
       trailing={<Pill label={label} tone={tone} />}
     />
   );

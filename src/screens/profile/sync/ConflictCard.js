@@ -62,7 +62,7 @@ export function ConflictCard({ conflict, now }) {
           </AppText>
           {text ? <AppText variant="bodySmall">“{text}”</AppText> : null}
           <AppText variant="caption">
-            {joinDetails(formatTimeOrDateTime(at, now), tripSummary?.route_name)}
+            {joinDetails(tripSummary?.route_name, formatTimeOrDateTime(at, now))}
           </AppText>
         </Stack>
       </Row>
@@ -78,5 +78,5 @@ export function ConflictCard({ conflict, now }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, marginBottom: spacing.md, paddingBottom: spacing.xs },
+  card: { marginBottom: spacing.md, paddingBottom: spacing.xs },
 });
