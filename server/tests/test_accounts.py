@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.client import get_error
-from tests.support.factories import create_account
+from tests.support.factories import create_account, create_trip
 from waybill.models import AccountStatus, Role
 
 
@@ -84,6 +84,23 @@ def test_reinstatement_does_not_restore_old_sessions(agent_client, captain_clien
     set_status(agent_client, captain, "approved")
 
     assert get_error(captain_client.get("/me")) == (401, "session_ended")
+
+
+@pytest.mark.parametrize(
+    ("status", "new_status"), [("approved", "suspended"), ("suspended", "approved")]
+)
+def test_status_change_publishes_the_captains_open_trips(
+    agent_client, company, gateways, status, new_status
+):
+    captain = create_account(company, status=status)
+    open_trip = create_trip(company, captain)
+    create_trip(company, captain, status="arrived")
+
+    set_status(agent_client, captain, new_status)
+
+    assert gateways.events.get_payloads("trip:updated") == [
+        {"trip_id": str(open_trip.id), "revision": 2}
+    ]
 
 
 def test_last_agent_cannot_be_suspended(agent_client, agent):

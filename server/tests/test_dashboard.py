@@ -77,9 +77,19 @@ def test_a_late_trip_without_a_captain_has_both_reasons(operator_client, company
     assert list_reasons(operator_client) == [["no_captain", "late_departure"]]
 
 
-def test_a_suspended_captain_counts_as_none(operator_client, company):
-    create_trip(company, create_account(company, status="suspended"))
-    assert list_reasons(operator_client) == [["no_captain"]]
+@pytest.mark.parametrize(
+    ("status", "expected"),
+    [
+        ("scheduled", [["captain_suspended"]]),
+        ("in_progress", [["captain_suspended"]]),
+        ("arrived", []),
+    ],
+)
+def test_an_open_trip_of_a_suspended_captain_needs_action(
+    operator_client, company, status, expected
+):
+    create_trip(company, create_account(company, status="suspended"), status=status)
+    assert list_reasons(operator_client) == expected
 
 
 def test_a_trip_just_after_midnight_needs_action_today(operator_client, company):
@@ -121,6 +131,12 @@ def test_a_conflict_needs_action_until_the_operator_reads_it(
 
     mark_all_read(operator)
     assert list_reasons(operator_client) == list_reasons(agent_client) == []
+
+
+def test_a_suspended_operator_keeps_no_conflict_open(captain_client, agent_client, operator, trip):
+    send_scan(captain_client, trip, build_offline_scan(create_booking(trip, state="cancelled")))
+    agent_client.patch(f"/accounts/{operator.id}", json={"status": "suspended"})
+    assert list_reasons(agent_client) == []
 
 
 def test_a_captain_sees_no_reasons(captain_client, company, captain):

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from waybill.models import Account, AccountStatus, MailKind, Role, db
+from waybill.models import Account, AccountStatus, MailKind, Role, Trip, db
 from waybill.services.access import (
     Actor,
     build_company_filter,
@@ -19,6 +19,7 @@ from waybill.services.mail import queue_mail
 from waybill.services.pagination import Page, paginate
 from waybill.services.search import build_search_filter
 from waybill.services.sessions import revoke_account_sessions
+from waybill.services.trip_lock import touch_open_trips
 
 NEXT_STATUSES = {
     AccountStatus.PENDING: (AccountStatus.APPROVED, AccountStatus.REJECTED),
@@ -85,6 +86,7 @@ def change_account_status(actor: Actor, account_id: UUID, status: AccountStatus)
     else:
         queue_mail(account.id, MailKind.APPROVAL)
     account.status = status
+    touch_open_trips(Trip.captain_id == account.id)
     return account
 
 

@@ -8,12 +8,10 @@ from uuid import UUID
 
 from sqlalchemy import exists, func, select
 
-from waybill.models import OPEN_TRIP_STATUSES, Booking, BookingState, Bus, Trip, db
+from waybill.models import Booking, BookingState, Bus, Trip, db
 from waybill.services.access import require_company_stop
 from waybill.services.errors import RuleError
-from waybill.services.events import publish_trip_updated
 from waybill.services.status_rules import check_trip_is_open
-from waybill.services.trip_lock import lock_trips
 
 IS_ACTIVE = Booking.state != BookingState.CANCELLED
 NEW_BOOKING_DEFAULTS = {"ticket_count": 1, "state": BookingState.UNCHECKED}
@@ -41,7 +39,7 @@ class BookingChange:
         return self.changed_values.get("state") == BookingState.CANCELLED
 
     @property
-    def vacates_seat(self) -> bool:
+    def releases_seat(self) -> bool:
         return self.is_cancellation or "seat" in self.changed_values
 
     def get_value(self, name: str) -> Any:
@@ -63,9 +61,9 @@ class Occupancy:
         self.remaining_capacity = self.seat_count - sum(row.ticket_count for row in rows)
         for change in changes:
             if change.booking is not None and change.booking.state != BookingState.CANCELLED:
-                self._release(change, change.booking)
+                self._release_tickets(change, change.booking)
 
-    def reserve(self, change: BookingChange) -> None:
+    def reserve_tickets(self, change: BookingChange) -> None:
         seat = change.get_value("seat")
         if "seat" in change.changed_values:
             self._check_seat(seat)
@@ -82,10 +80,10 @@ class Occupancy:
         self.taken_seats.add(seat)
         self.remaining_capacity -= added_count
 
-    def _release(self, change: BookingChange, booking: Booking) -> None:
+    def _release_tickets(self, change: BookingChange, booking: Booking) -> None:
         kept_count = 0 if change.is_cancellation else change.get_value("ticket_count")
         self.remaining_capacity += max(booking.ticket_count - kept_count, 0)
-        if change.vacates_seat:
+        if change.releases_seat:
             self.taken_seats.discard(booking.seat)
 
     def _check_seat(self, seat: int) -> None:
@@ -124,27 +122,19 @@ def has_bookings(trip: Trip) -> bool:
     return bool(db.session.scalar(select(exists().where(Booking.trip_id == trip.id))))
 
 
-def check_bus_seats(bus: Bus, seat_count: int) -> None:
-    """Lock the open trips of a locked bus and require that their bookings fit `seat_count`."""
-    trips = lock_trips(Trip.bus_id == bus.id, Trip.status.in_(OPEN_TRIP_STATUSES))
-    check_bookings_fit([trip.id for trip in trips], seat_count, field="seats")
-    for trip in trips:
-        publish_trip_updated(trip)
-
-
 def check_bookings_fit(trip_ids: Sequence[UUID], seat_count: int, field: str) -> None:
     on_trips = (Booking.trip_id.in_(trip_ids), IS_ACTIVE)
-    stranded_seats = sorted(
+    out_of_range_seats = sorted(
         set(db.session.scalars(select(Booking.seat).where(*on_trips, Booking.seat > seat_count)))
     )
     ticket_totals = select(func.sum(Booking.ticket_count)).where(*on_trips)
     booked_count = max(db.session.scalars(ticket_totals.group_by(Booking.trip_id)), default=0)
-    if stranded_seats or booked_count > seat_count:
+    if out_of_range_seats or booked_count > seat_count:
         raise RuleError(
             "seats_stranded",
-            f"{seat_count} seats cannot hold {booked_count} tickets and seats {stranded_seats}",
+            f"{seat_count} seats cannot hold {booked_count} tickets and seats {out_of_range_seats}",
             field,
-            {"seats": stranded_seats, "booked_count": booked_count, "seat_count": seat_count},
+            {"seats": out_of_range_seats, "booked_count": booked_count, "seat_count": seat_count},
         )
 
 
@@ -159,7 +149,7 @@ def _check_change(
         check_trip_is_open(trip.status)
         _check_stops(trip, change, stop_ids)
     if not change.is_cancellation:
-        occupancy.reserve(change)
+        occupancy.reserve_tickets(change)
 
 
 def _check_stops(trip: Trip, change: BookingChange, stop_ids: list[UUID]) -> None:

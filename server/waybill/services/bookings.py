@@ -53,7 +53,7 @@ def apply_booking_changes(trip: Trip, changes: Sequence[BookingChange]) -> list[
         if error is not None:
             raise error
 
-    _vacate_seats(changes)
+    _release_seats(changes)
     bookings = [_apply_change(trip, change) for change in changes]
     db.session.flush()
     if any(change.changed_values for change in changes):
@@ -66,7 +66,7 @@ def clear_boarding(booking: Booking, state: BookingState) -> None:
     booking.validated_at = booking.validated_by = booking.validation_id = None
 
 
-def _vacate_seats(changes: Sequence[BookingChange]) -> None:
+def _release_seats(changes: Sequence[BookingChange]) -> None:
     """Take moving bookings out of the unique seat index, which is checked row by row.
 
     Without this, two bookings could not swap seats, nor one take the seat that another leaves.
@@ -74,7 +74,7 @@ def _vacate_seats(changes: Sequence[BookingChange]) -> None:
     states = {
         change.booking: change.booking.state
         for change in changes
-        if change.booking is not None and change.vacates_seat
+        if change.booking is not None and change.releases_seat
     }
     for booking in states:
         booking.state = BookingState.CANCELLED

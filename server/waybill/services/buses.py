@@ -13,10 +13,11 @@ from waybill.services.access import (
     resolve_company_id,
 )
 from waybill.services.archiving import delete_or_archive, get_active_row
-from waybill.services.booking_rules import check_bus_seats
+from waybill.services.booking_rules import check_bookings_fit
 from waybill.services.errors import RuleError
 from waybill.services.pagination import Page, paginate
 from waybill.services.search import build_search_filter
+from waybill.services.trip_lock import touch_open_trips
 
 
 def list_buses(
@@ -52,7 +53,8 @@ def create_bus(
 def update_bus(actor: Actor, bus_id: UUID, values: Mapping[str, Any]) -> Bus:
     bus = get_active_row(actor, Bus, bus_id, lock=True)
     _require_unused_plate(bus, values.get("plate", bus.plate))
-    check_bus_seats(bus, values.get("seats", bus.seats))
+    trip_ids = [trip.id for trip in touch_open_trips(Trip.bus_id == bus.id)]
+    check_bookings_fit(trip_ids, values.get("seats", bus.seats), field="seats")
     for name, value in values.items():
         setattr(bus, name, value)
     return bus

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
-from waybill.models import OPEN_TRIP_STATUSES, Route, Trip, TripStatus, db
+from waybill.models import Route, Trip, TripStatus, db
 from waybill.services.access import (
     Actor,
     build_company_filter,
@@ -13,11 +13,10 @@ from waybill.services.access import (
     resolve_company_id,
 )
 from waybill.services.archiving import delete_or_archive, get_active_row
-from waybill.services.events import publish_trip_updated
 from waybill.services.pagination import Page, paginate
 from waybill.services.route_stops import StopInput, add_stops, has_stop_changes, replace_stops
 from waybill.services.search import build_search_filter
-from waybill.services.trip_lock import lock_trips
+from waybill.services.trip_lock import touch_open_trips
 
 
 def list_routes(
@@ -67,14 +66,12 @@ def update_route(
     stops: Sequence[StopInput] | None = None,
 ) -> Route:
     route = get_active_row(actor, Route, route_id, lock=True)
-    open_trips = lock_trips(Trip.route_id == route.id, Trip.status.in_(OPEN_TRIP_STATUSES))
+    open_trips = touch_open_trips(Trip.route_id == route.id)
     if name is not None:
         route.name = name
     if stops is not None and has_stop_changes(route, stops):
         scheduled_trips = [trip for trip in open_trips if trip.status == TripStatus.SCHEDULED]
         replace_stops(route, stops, scheduled_trips)
-    for trip in open_trips:
-        publish_trip_updated(trip)
     return route
 
 

@@ -27,6 +27,7 @@ URGENT_NOTE_CATEGORIES = (NoteCategory.INCIDENT, NoteCategory.MECHANICAL, NoteCa
 
 class AttentionReason(StrEnum):
     NO_CAPTAIN = auto()
+    CAPTAIN_SUSPENDED = auto()
     LATE_DEPARTURE = auto()
     RECENT_NOTE = auto()
     UNSEEN_NOTICE = auto()
@@ -38,13 +39,15 @@ def build_attention_filters(actor: Actor) -> dict[AttentionReason, ColumnElement
     if not actor.is_staff:
         return {}
     now = get_current_time()
-    # A suspended captain stays assigned, but cannot run the trip.
-    has_approved_captain = _build_exists_filter(
-        Account.id == Trip.captain_id, Account.status == AccountStatus.APPROVED
-    )
+    is_open = Trip.status.in_(OPEN_TRIP_STATUSES)
     return {
-        AttentionReason.NO_CAPTAIN: and_(
-            Trip.status.in_(OPEN_TRIP_STATUSES), ~has_approved_captain
+        AttentionReason.NO_CAPTAIN: and_(is_open, Trip.captain_id.is_(None)),
+        # A suspended captain stays assigned, so that reinstatement restores the trips.
+        AttentionReason.CAPTAIN_SUSPENDED: and_(
+            is_open,
+            _build_exists_filter(
+                Account.id == Trip.captain_id, Account.status == AccountStatus.SUSPENDED
+            ),
         ),
         AttentionReason.LATE_DEPARTURE: and_(
             Trip.status == TripStatus.SCHEDULED, Trip.depart_at < now
@@ -70,7 +73,7 @@ def build_attention_filters(actor: Actor) -> dict[AttentionReason, ColumnElement
 def _build_dispatcher_filter(actor: Actor) -> ColumnElement[bool]:
     """An operator clears a conflict by reading it. An agent sees it until every operator has."""
     if actor.is_agent:
-        return Notification.account.has(Account.role == Role.OPERATOR)
+        return Notification.account.has(role=Role.OPERATOR, status=AccountStatus.APPROVED)
     return Notification.account_id == actor.account_id
 
 

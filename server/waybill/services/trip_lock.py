@@ -7,9 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
-from waybill.models import Trip, db
+from waybill.models import OPEN_TRIP_STATUSES, Trip, db
 from waybill.services.access import Actor, build_trip_filter
 from waybill.services.errors import NotFoundError
+from waybill.services.events import publish_trip_updated
 
 
 def lock_trip(trip: Trip) -> Trip:
@@ -27,6 +28,14 @@ def lock_trips(*conditions: ColumnElement[bool]) -> list[Trip]:
         select(Trip.id).where(*conditions).order_by(Trip.id).with_for_update(key_share=True)
     ).all()
     return _increment_revisions(Trip.id.in_(trip_ids))
+
+
+def touch_open_trips(condition: ColumnElement[bool]) -> list[Trip]:
+    """Lock the open trips of a bus, route or captain that changes, and publish them as updated."""
+    trips = lock_trips(condition, Trip.status.in_(OPEN_TRIP_STATUSES))
+    for trip in trips:
+        publish_trip_updated(trip)
+    return trips
 
 
 def _lock_one_trip(trip_id: UUID, *conditions: ColumnElement[bool]) -> Trip:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from waybill.models import Account, Booking, BookingState, Bus, Route, Stop, Trip, TripNote, db
 from waybill.services.access import Actor
+from waybill.services.booking_rules import IS_ACTIVE
 from waybill.services.errors import NotFoundError
 from waybill.services.trip_attention import AttentionReason, build_attention_filters
 
@@ -21,7 +22,7 @@ def _sum_tickets(condition: ColumnElement[bool]) -> ScalarSelect[Any]:
     return select(ticket_count).where(Booking.trip_id == Trip.id, condition).scalar_subquery()
 
 
-BOOKED_COUNT = _sum_tickets(Booking.state != BookingState.CANCELLED)
+BOOKED_COUNT = _sum_tickets(IS_ACTIVE)
 VALIDATED_COUNT = _sum_tickets(Booking.state == BookingState.BOARDED)
 STOP_COUNT = (
     select(func.count())

@@ -4,7 +4,7 @@ from typing import Any
 from marshmallow import Schema, ValidationError, fields, validate, validates_schema
 
 from waybill.api.schemas.common import PageQuerySchema, PageSchema, ResponseSchema
-from waybill.api.schemas.fields import Boolean, Choice, Text, UtcDateTime, Uuid
+from waybill.api.schemas.fields import Boolean, BoundedList, Choice, Text, UtcDateTime, Uuid
 from waybill.models import NotificationKind
 
 MAX_INSTRUCTION_LENGTH = 500
@@ -43,7 +43,7 @@ class NotificationPageSchema(PageSchema, UnreadCountSchema):
 
 
 class NotificationSelectionSchema(Schema):
-    ids = fields.List(Uuid(), validate=validate.Length(max=MAX_MARKED_ID_COUNT), load_default=None)
+    ids = BoundedList(Uuid(), 0, MAX_MARKED_ID_COUNT, load_default=None)
     trip_id = Uuid(load_default=None)
     all = Boolean(validate=validate.OneOf([True]), load_default=None)
 
