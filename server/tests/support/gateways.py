@@ -68,8 +68,8 @@ class RecordingJobQueue:
     def __init__(self):
         self.enqueued = []
 
-    def enqueue(self, name, **arguments):
-        self.enqueued.append((name, arguments))
+    def enqueue(self, name):
+        self.enqueued.append(name)
 
 
 def create_recording_gateways(upload_directory):

@@ -1,7 +1,7 @@
 """Enqueues background jobs."""
 
 from functools import partial
-from typing import Any, Protocol
+from typing import Protocol
 
 from celery import Celery
 
@@ -11,7 +11,7 @@ BROKER_TIMEOUT_SECONDS = 5
 
 
 class JobQueue(Protocol):
-    def enqueue(self, name: str, **arguments: Any) -> None:
+    def enqueue(self, name: str) -> None:
         """Request a run of the job `name`, without blocking. The request may be lost."""
 
 
@@ -20,8 +20,8 @@ class CeleryJobQueue:
         self._celery = create_celery_client(redis_url)
         self._sender = BackgroundSender("jobs")
 
-    def enqueue(self, name: str, **arguments: Any) -> None:
-        self._sender.submit(partial(self._celery.send_task, name, kwargs=arguments, retry=False))
+    def enqueue(self, name: str) -> None:
+        self._sender.submit(partial(self._celery.send_task, name, retry=False))
 
 
 def create_celery_client(redis_url: str) -> Celery:

@@ -33,17 +33,23 @@ def send_next_due_mail() -> bool:
     if mail is None:
         return False
 
+    try:
+        # A failure rolls back to the savepoint, which discards a reset code that was not sent.
+        with db.session.begin_nested():
+            _send_mail(mail)
+    except Exception:
+        # An error in one mail must not block the rows that are due after it.
+        logger.exception("Could not send %s mail %s", mail.kind, mail.id)
+        _schedule_retry(mail)
+    else:
+        db.session.delete(mail)
+    return True
+
+
+def _send_mail(mail: PendingMail) -> None:
     account = db.session.get_one(Account, mail.account_id)
     if account.email and (content := compose_mail(mail, account)):
-        try:
-            get_gateways().mail.send(account.email, content.subject, content.body)
-        except Exception:
-            # Whatever is wrong with one mail, it must not hold up the rows behind it.
-            logger.exception("Could not send %s mail %s", mail.kind, mail.id)
-            _schedule_retry(mail)
-            return True
-    db.session.delete(mail)
-    return True
+        get_gateways().mail.send(account.email, content.subject, content.body)
 
 
 def _schedule_retry(mail: PendingMail) -> None:

@@ -6,7 +6,14 @@ from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from waybill.models import Account, AccountStatus, MailKind, Notification, PendingMail
+from waybill.models import (
+    Account,
+    AccountStatus,
+    MailKind,
+    Notification,
+    NotificationKind,
+    PendingMail,
+)
 from waybill.services.notification_text import CHANGED_FIELD_LABELS
 from waybill.services.password_reset import RESET_CODE_MINUTES, issue_reset_code
 
@@ -36,12 +43,21 @@ def compose_mail(mail: PendingMail, account: Account) -> MailContent | None:
                 f"Enter it in Waybill within {RESET_CODE_MINUTES} minutes to set a new password.",
                 "If you did not ask for it, ignore this email. Your password stays the same.",
             ]
-        case MailKind.UNREAD_NOTICE, AccountStatus.APPROVED if notice and not notice.read:
+        case MailKind.UNREAD_NOTICE, AccountStatus.APPROVED if notice and _needs_reminder(notice):
             subject = f"Waybill: {notice.title}"
             paragraphs = _describe_notice(notice, ZoneInfo(account.time_zone))
         case _:
             return None
     return MailContent(subject, "\n\n".join([f"Hello {account.name},", *paragraphs]) + "\n")
+
+
+def _needs_reminder(notice: Notification) -> bool:
+    """A notice about a trip lapses when the trip is deleted or gets another captain."""
+    if notice.read:
+        return False
+    if notice.trip is None:
+        return notice.kind == NotificationKind.INSTRUCTION
+    return notice.trip.captain_id == notice.account_id
 
 
 def _describe_notice(notice: Notification, time_zone: ZoneInfo) -> list[str]:

@@ -8,8 +8,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import case, exists, literal, select, update
 
 from waybill.clock import get_current_time
-from waybill.models import Booking, BookingState, Route, Stop, Trip, TripStatus, db
+from waybill.models import Booking, Route, Stop, Trip, TripStatus, db
 from waybill.services.access import require_company_stop
+from waybill.services.booking_rules import IS_ACTIVE
 from waybill.services.errors import RuleError
 from waybill.services.trip_notifications import notify_schedule_change
 
@@ -43,7 +44,7 @@ def replace_stops(
 ) -> None:
     """Make `stops` the next revision. `route` and its `scheduled_trips` must be locked."""
     current_stops = {stop.id: stop for stop in route.stops}
-    previous_names = [stop.name for stop in route.stops]
+    previous_labels = _format_stops(route.stops)
     _check_offsets(stops)
     _check_stop_ids(route, stops)
     _check_bookings(stops, scheduled_trips)
@@ -59,9 +60,13 @@ def replace_stops(
     for trip in scheduled_trips:
         trip.route_revision = route.revision
         trip.version += 1
-    change = {"field": "stops", "from": previous_names, "to": [stop.name for stop in stops]}
+    change = {"field": "stops", "from": previous_labels, "to": _format_stops(rows)}
     for trip in _get_next_trip_of_each_captain(scheduled_trips):
         notify_schedule_change(trip, [change])
+
+
+def _format_stops(stops: Sequence[Stop]) -> list[str]:
+    return [f"{stop.name} (+{stop.offset_min} min)" for stop in stops]
 
 
 def _check_offsets(stops: Sequence[StopInput]) -> None:
@@ -108,7 +113,7 @@ def _check_bookings(stops: Sequence[StopInput], scheduled_trips: Sequence[Trip])
         .join(Trip)
         .where(
             Trip.id.in_([trip.id for trip in scheduled_trips]),
-            Booking.state != BookingState.CANCELLED,
+            IS_ACTIVE,
         )
         .order_by(Trip.depart_at, Booking.seat)
     ).mappings()

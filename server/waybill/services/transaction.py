@@ -33,8 +33,8 @@ def publish_event(room: str | Sequence[str], event: str, payload: Mapping[str, A
     run_after_commit(lambda: get_gateways().events.publish(room, event, payload))
 
 
-def enqueue_job(name: str, **arguments: Any) -> None:
-    run_after_commit(lambda: get_gateways().jobs.enqueue(name, **arguments))
+def enqueue_job(name: str) -> None:
+    run_after_commit(lambda: get_gateways().jobs.enqueue(name))
 
 
 def commit_transaction() -> None:
