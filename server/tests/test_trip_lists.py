@@ -89,6 +89,13 @@ def test_search_covers_route_plate_and_captain(operator_client, company, search,
     assert list_trip_ids(operator_client, search=search) == (get_ids(trip) if is_found else [])
 
 
+def test_search_ignores_the_captains_email(operator_client, company):
+    create_trip(company, create_account(company, name="Zoë Park", email="zoe@mail.example"))
+    trip = create_trip(company, route=create_route(company, name="Chiang Mai"))
+
+    assert list_trip_ids(operator_client, search="mai") == get_ids(trip)
+
+
 def test_counts_are_sums_of_tickets(captain_client, trip):
     create_booking(trip, ticket_count=3, state="boarded")
     create_booking(trip, ticket_count=2, state="no_show")

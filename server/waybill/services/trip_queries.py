@@ -75,13 +75,15 @@ def _build_trip_search_filter(actor: Actor, query: TripQuery) -> ColumnElement[b
 def _build_word_filter(actor: Actor, company_id: UUID | None, word: str) -> ColumnElement[bool]:
     """The matching ids are fetched first, so that the planner knows how many trips they select."""
 
-    def find_ids(model: type[SearchedRow]) -> Sequence[UUID]:
+    def find_rows(model: type[SearchedRow]) -> Sequence[SearchedRow]:
         in_company = build_company_filter(actor, model, company_id)
         has_word = build_search_filter(word, model.search_text)
-        return db.session.scalars(select(model.id).where(in_company, has_word)).all()
+        return db.session.scalars(select(model).where(in_company, has_word)).all()
 
+    # An account's `search_text` also holds its email address, which a trip does not show.
+    captain_ids = [row.id for row in find_rows(Account) if word in normalize_search_text(row.name)]
     return or_(
-        Trip.route_id.in_(find_ids(Route)),
-        Trip.bus_id.in_(find_ids(Bus)),
-        Trip.captain_id.in_(find_ids(Account)),
+        Trip.route_id.in_([route.id for route in find_rows(Route)]),
+        Trip.bus_id.in_([bus.id for bus in find_rows(Bus)]),
+        Trip.captain_id.in_(captain_ids),
     )
