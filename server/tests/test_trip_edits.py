@@ -152,3 +152,12 @@ def test_an_overlap_that_the_edit_does_not_touch_is_ignored(
 ):
     create_trip(company, captain)
     assert patch_trip(operator_client, trip, bus_id=create_bus(company).id).status_code == 200
+
+
+def test_a_time_sent_back_as_received_is_unchanged(operator_client, trip):
+    arrive_at = get_time(hours=5).replace(microsecond=123_456).isoformat()
+    edited_trip = patch_trip(operator_client, trip, arrive_at=arrive_at).json
+
+    response = patch_trip(operator_client, trip, 2, arrive_at=edited_trip["arrive_at"])
+
+    assert response.json["version"] == 2

@@ -134,7 +134,7 @@ class BoundedList(fields.List[Any]):
 
 
 class UtcDateTime(fields.AwareDateTime):
-    """ISO 8601 with an offset, loaded as UTC and dumped with milliseconds and `Z`."""
+    """ISO 8601 with an offset, loaded as UTC and dumped with `Z`, both to the millisecond."""
 
     def _serialize(self, value: datetime | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
         return None if value is None else format_time(value)
@@ -143,7 +143,7 @@ class UtcDateTime(fields.AwareDateTime):
         time = super()._deserialize(value, attr, data, **kwargs)
         if not MIN_YEAR <= time.year <= MAX_YEAR:
             raise ValidationError(f"The year must be between {MIN_YEAR} and {MAX_YEAR}.")
-        return time.astimezone(UTC)
+        return time.astimezone(UTC).replace(microsecond=time.microsecond // 1000 * 1000)
 
 
 @cache
