@@ -14,6 +14,8 @@ from waybill.services.errors import UnauthorizedError
 from waybill.services.sessions import authenticate_access_token
 from waybill.services.transaction import release_connection, run_in_transaction
 
+# Allows for the boundaries and the form fields around a file of the maximum size.
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 SECURITY_SCHEMES = {
     "accessToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
     "apiKey": {"type": "http", "scheme": "bearer"},
@@ -82,13 +84,13 @@ def document_security(scheme_name: str) -> Callable[[View], View]:
     return decorator
 
 
-def limit_body(max_bytes: int) -> Callable[[View], View]:
-    """Receive a multipart body of up to `max_bytes`. It goes above the `arguments` decorators."""
+def limit_body(max_file_bytes: int) -> Callable[[View], View]:
+    """Receive a multipart body with a file of up to `max_file_bytes`. It goes above `arguments`."""
 
     def decorate(view: View) -> View:
         @wraps(view)
         def limited_view(*args: Any, **kwargs: Any) -> Any:
-            request.max_content_length = max_bytes
+            request.max_content_length = max_file_bytes + MULTIPART_OVERHEAD_BYTES
             # A slow upload must not hold the database connection that authenticated it.
             release_connection()
             for file in request.files.values():

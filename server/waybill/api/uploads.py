@@ -8,7 +8,6 @@ from waybill.api.schemas.uploads import UploadFileSchema, UploadFormSchema, Uplo
 from waybill.services import uploads
 from waybill.services.access import Actor
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 PHOTO_CACHE_SECONDS = 24 * 3600
 
 blueprint = Blueprint("uploads", __name__)
@@ -16,7 +15,7 @@ blueprint = Blueprint("uploads", __name__)
 
 @blueprint.post("/uploads")
 @authenticate
-@limit_body(uploads.MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES)
+@limit_body(uploads.MAX_PHOTO_BYTES)
 @blueprint.arguments(UploadFormSchema, location="form")
 @blueprint.arguments(UploadFileSchema, location="files")
 @blueprint.response(201, UploadSchema)

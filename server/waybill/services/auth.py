@@ -57,7 +57,7 @@ def sign_in(email: str, password: str) -> Session | ApprovalRequest:
     account = lock_account_with_password(Account.email == email, password)
     if account is None:
         raise UnauthorizedError("invalid_credentials", "email or password is incorrect")
-    return _admit_account(account)
+    return _create_sign_in_result(account)
 
 
 def exchange_approval_token(approval_token: str) -> Session | ApprovalRequest:
@@ -68,7 +68,7 @@ def exchange_approval_token(approval_token: str) -> Session | ApprovalRequest:
     signed_in_at = account.first_signed_in_at
     if signed_in_at and signed_in_at + APPROVAL_RETRY_PERIOD < get_current_time():
         raise UnauthorizedError("invalid_token", "The approval token was already used")
-    return _admit_account(account)
+    return _create_sign_in_result(account)
 
 
 def sign_out(refresh_token: str) -> None:
@@ -104,7 +104,7 @@ def _add_account(account: Account) -> Account:
     return account
 
 
-def _admit_account(account: Account) -> Session | ApprovalRequest:
+def _create_sign_in_result(account: Account) -> Session | ApprovalRequest:
     if account.status == AccountStatus.SUSPENDED:
         raise UnauthorizedError("account_suspended", "The account is suspended")
     if account.status != AccountStatus.APPROVED:

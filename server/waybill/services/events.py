@@ -45,5 +45,7 @@ def disconnect_account(account_id: UUID, code: str = "session_ended") -> None:
     publish_event(rooms.get_account_room(account_id), SESSION_ENDED_EVENT, {"code": code})
 
 
-def disconnect_session(session_id: UUID, code: str = "session_ended") -> None:
-    publish_event(rooms.get_session_room(session_id), SESSION_ENDED_EVENT, {"code": code})
+def disconnect_session(session_id: UUID) -> None:
+    publish_event(
+        rooms.get_session_room(session_id), SESSION_ENDED_EVENT, {"code": "session_ended"}
+    )

@@ -36,7 +36,7 @@ def list_notifications(actor: Actor, cursor: str | None, limit: int) -> dict[str
 
 
 def count_unread_notifications(actor: Actor) -> int:
-    """Stop at `MAX_UNREAD_COUNT`, so that a neglected inbox costs no more than any other."""
+    """Stop at `MAX_UNREAD_COUNT`, so that the cost does not grow with the unread rows."""
     unread_rows = (
         select(Notification.account_id)
         .where(Notification.account_id == actor.account_id, Notification.read_at.is_(None))

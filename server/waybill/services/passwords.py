@@ -32,12 +32,12 @@ def hash_password(password: str) -> str:
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """Without `password_hash`, take the time of a real check and return False."""
-    compared_hash = password_hash or _get_decoy_hash()
+    compared_hash = password_hash or _get_dummy_hash()
     return _run_exclusively(lambda: _context.verify(password, compared_hash))
 
 
 @cache
-def _get_decoy_hash() -> str:
+def _get_dummy_hash() -> str:
     return hash_password(secrets.token_hex())
 
 

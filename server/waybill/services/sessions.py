@@ -72,7 +72,7 @@ def refresh_session(refresh_token: str) -> Session:
     """Exchange `refresh_token` for its successor.
 
     The successor is derived from the token, so a retry after a lost response receives the same
-    one, in whatever order the attempts arrive. A token dies when its successor is used.
+    one, in whatever order the attempts arrive. A token is invalid once its successor is used.
     """
     claims = decode_token(TokenKind.REFRESH, refresh_token)
     account = db.session.get(Account, UUID(claims["sub"]))

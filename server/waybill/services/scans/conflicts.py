@@ -46,11 +46,11 @@ class ConflictReporter:
             return None
         data = {"reason": reason, "at": validation.at, "actor_name": self._actor.name}
         if reason not in self._event_times:
-            self._notify(reason, {**data, **self._describe_ticket(validation, booking)})
+            self._send_notifications(reason, {**data, **self._describe_ticket(validation, booking)})
         elif reason not in self._reported_events:
             self._reported_events.add(reason)
             if not self._was_event_reported(reason):
-                self._notify(reason, data)
+                self._send_notifications(reason, data)
         return reason
 
     def _find_reason(self, validation: ValidationRecord) -> ConflictReason | None:
@@ -82,7 +82,7 @@ class ConflictReporter:
         )
         return bool(db.session.scalar(select(earlier_scan)))
 
-    def _notify(self, reason: ConflictReason, data: dict[str, Any]) -> None:
+    def _send_notifications(self, reason: ConflictReason, data: dict[str, Any]) -> None:
         account_id = self._actor.account_id
         notify_accounts([account_id], NotificationKind.CONFLICT, self._trip, data, account_id)
         # Only the person at the door can act on a ticket that has to be scanned again.

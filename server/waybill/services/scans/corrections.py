@@ -46,7 +46,7 @@ def undo_validation(actor: Actor, validation_id: UUID, at: datetime | None) -> C
     db.session.refresh(validation)
     booking = validation.booking
     if validation.undone_at is None:
-        _undo(actor, validation, clamp_to_now(at))
+        _apply_undo(actor, validation, clamp_to_now(at))
         publish_trip_updated(trip)
     is_readable = can_read_trip and booking is not None and booking.trip_id == trip.id
     return Correction(booking if is_readable else None, trip.revision)
@@ -65,7 +65,7 @@ def mark_no_show(
     return Correction(booking, trip.revision)
 
 
-def _undo(actor: Actor, validation: Validation, at: datetime) -> None:
+def _apply_undo(actor: Actor, validation: Validation, at: datetime) -> None:
     if ValidationResult.VALID not in (validation.result, validation.device_result):
         raise RuleError(
             "validation_not_undoable",

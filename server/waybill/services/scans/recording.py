@@ -69,10 +69,10 @@ def record_scans(
     outcomes: list[ScanOutcome | ServiceError] = []
     for scan in scans:
         try:
-            outcomes.append(recorder.record(scan))
+            outcomes.append(recorder.record_scan(scan))
         except ServiceError as error:
             outcomes.append(error)
-    recorder.save()
+    recorder.save_changes()
     return outcomes
 
 
@@ -98,7 +98,7 @@ class ScanRecorder:
         self._changed_validations: list[ValidationRecord] = []
         self._changed_bookings: dict[UUID, BookingRecord] = {}
 
-    def record(self, scan: Scan) -> ScanOutcome:
+    def record_scan(self, scan: Scan) -> ScanOutcome:
         validation = self._validations.get(scan.id) or self._add_validation(scan)
         if (validation.trip_id, validation.by) != (self._trip.id, self._actor.account_id):
             raise NotFoundError(f"Validation {scan.id} not found", "id")
@@ -106,7 +106,7 @@ class ScanRecorder:
             self._apply_device_result(validation, scan)
         return self._build_outcome(validation)
 
-    def save(self) -> None:
+    def save_changes(self) -> None:
         records.insert_validations(self._new_validations.values())
         records.update_validations(self._changed_validations)
         records.update_bookings(self._changed_bookings.values())

@@ -68,7 +68,7 @@ LOCK_TRIP = (
     .where(_trips.c.id == bindparam("trip_id"))
     .values(revision=_trips.c.revision + 1)
     .returning(
-        *_trips.c["id", "company_id", "route_id", "captain_id", "revision"],
+        *_trips.c["id", "company_id", "captain_id", "revision"],
         *_trips.c["depart_at", "earliest_depart_at", "status", "status_changed_at"],
     )
 )
