@@ -13,16 +13,18 @@ import { ProgressBar } from './ProgressBar';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { TripStatusPills } from './TripStatusPills';
+import { useHasLargeText } from './useHasLargeText';
 
 const NO_CAPTAIN = 'No captain';
 
-function getSpokenSummary(trip, now, isStaff) {
+function getSpokenSummary({ trip, now, isStaff, companyName }) {
   const parts = [
     trip.route_name,
     formatTime(trip.depart_at),
     formatDepartureHint(trip, now),
     trip.bus.plate,
     isStaff && (trip.captain_name ?? NO_CAPTAIN),
+    companyName,
     TRIP_STATUSES[trip.status].label,
     ...getTripWarnings(trip, now),
     `${trip.validated_count} of ${trip.booked_count} boarded`,
@@ -32,9 +34,20 @@ function getSpokenSummary(trip, now, isStaff) {
 }
 
 /** `isStaff` adds the captain and the latest note. `footer` may hold controls of its own. */
-export function TripCard({ trip, now, onPress, isHighlighted, isStaff = false, footer }) {
-  const buttonProps = { onPress, 'aria-label': getSpokenSummary(trip, now, isStaff) };
-  const summary = <TripSummary trip={trip} now={now} isStaff={isStaff} />;
+export function TripCard({
+  trip,
+  now,
+  onPress,
+  isHighlighted,
+  isStaff = false,
+  companyName,
+  footer,
+}) {
+  const buttonProps = {
+    onPress,
+    'aria-label': getSpokenSummary({ trip, now, isStaff, companyName }),
+  };
+  const summary = <TripSummary trip={trip} now={now} isStaff={isStaff} companyName={companyName} />;
 
   if (!footer) {
     return (
@@ -53,7 +66,8 @@ export function TripCard({ trip, now, onPress, isHighlighted, isStaff = false, f
   );
 }
 
-function TripSummary({ trip, now, isStaff }) {
+function TripSummary({ trip, now, isStaff, companyName }) {
+  const hasLargeText = useHasLargeText();
   const hasProgress =
     trip.status !== 'cancelled' &&
     (trip.validated_count > 0 || getDayOffset(trip.depart_at, now) === 0);
@@ -67,12 +81,17 @@ function TripSummary({ trip, now, isStaff }) {
           </AppText>
           <AppText variant="caption">{formatDepartureHint(trip, now)}</AppText>
         </Stack>
-        <Stack gap={2} style={styles.route}>
+        <Stack gap={2} style={[styles.route, hasLargeText && styles.routeBelow]}>
           <AppText numberOfLines={3}>{trip.route_name}</AppText>
           <AppText variant="caption" numberOfLines={2}>
             {`${trip.bus.plate} · `}
             {isStaff ? <CaptainName trip={trip} /> : pluralize(trip.stop_count, 'stop')}
           </AppText>
+          {companyName ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {companyName}
+            </AppText>
+          ) : null}
         </Stack>
       </Row>
       <Row wrap gap="sm" justify="space-between">
@@ -113,8 +132,9 @@ function LatestNote({ note }) {
 
 const styles = StyleSheet.create({
   departure: { minWidth: 72 },
-  // With large text the route no longer fits beside the time and wraps under it.
+
   route: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingTop: 2 },
+  routeBelow: { flexBasis: '100%' },
   noCaptain: { fontWeight: '600' },
   note: {
     paddingHorizontal: spacing.md,

@@ -27,10 +27,16 @@ test('tells staff that a trip has no captain', () => {
 });
 
 test('reads the attention reasons and the latest note to staff', () => {
-  const attention = ['recent_note', 'unseen_notice', 'scan_conflict'];
+  const attention = ['captain_suspended', 'recent_note', 'unseen_notice', 'scan_conflict'];
   renderCard({ attention, latest_note: buildNote(buildTrip()) }, { isStaff: true });
 
   expect(screen.getByRole('button')).toHaveAccessibleName(
-    /Arjun Das, Scheduled, Unseen by captain, Scan conflict, 0 of 0 boarded, Delay: Held up/,
+    /Arjun Das, Scheduled, Captain suspended, Unseen by captain, Scan conflict, 0 of 0 boarded, Delay: Held up/,
   );
+});
+
+test('names the company in a list that spans several', () => {
+  renderCard({}, { isStaff: true, companyName: 'Eastern Star Travels' });
+
+  expect(screen.getByText('Eastern Star Travels')).toBeOnTheScreen();
 });

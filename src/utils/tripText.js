@@ -7,7 +7,11 @@ import { isLate } from './tripGroups';
 const COUNTDOWN_MINUTES = 180;
 
 // The other attention reasons have their own place on a card: the captain's line and the note.
-const ATTENTION_WARNINGS = { unseen_notice: 'Unseen by captain', scan_conflict: 'Scan conflict' };
+const ATTENTION_WARNINGS = {
+  captain_suspended: 'Captain suspended',
+  unseen_notice: 'Unseen by captain',
+  scan_conflict: 'Scan conflict',
+};
 
 /** Returns short labels for what is wrong with `trip`, such as "Late". */
 export function getTripWarnings(trip, now) {

@@ -32,6 +32,15 @@ async function capturePrintedList({ page, getStandInCalls }) {
   await printPage.close();
 }
 
+async function captureSideways({ page, isTablet }, name) {
+  if (isTablet) return;
+  const uprightSize = page.viewportSize();
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect(page.getByLabel('Enter booking ID')).toBeInViewport();
+  await page.screenshot({ path: `screenshots/${name}-640x360.png` });
+  await page.setViewportSize(uprightSize);
+}
+
 const cancelBooking = (company, booking) =>
   company.operator.request('PATCH', `/bookings/${booking.id}`, { state: 'cancelled' });
 
@@ -75,6 +84,7 @@ test('Scan tickets', async ({ company, openApp }) => {
   await captureWhenShown(device, 'Ready for the first ticket', 'scan-ready');
 
   await checkAndCapture(device, bookings[20].booking_code, /^Valid$/, 'scan-valid');
+  await captureSideways(device, 'scan-valid');
   await checkAndCapture(device, bookings[4].booking_code, 'Already used', 'scan-already-used');
   await checkAndCapture(device, otherBooking.qr_payload, 'Wrong trip', 'scan-wrong-trip');
   await checkAndCapture(device, bookings[29].booking_code, 'Booking cancelled', 'scan-cancelled');

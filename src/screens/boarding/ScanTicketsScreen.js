@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Pill } from '../../components/Pill';
 import { PressableScale } from '../../components/PressableScale';
@@ -18,6 +18,8 @@ import { ScanFeedback } from './scanner/ScanFeedback';
 import { useScanner } from './scanner/useScanner';
 
 const TITLE = 'Scan tickets';
+// Below this height, as on a phone held sideways, the controls would leave no room for the camera.
+const MIN_STACKED_HEIGHT = 500;
 
 export default function ScanTicketsScreen({ navigation, route }) {
   const { tripId } = route.params;
@@ -35,7 +37,9 @@ export default function ScanTicketsScreen({ navigation, route }) {
 
 function Scanner({ manifest, onOpenPassengers }) {
   const { trip } = manifest;
-  const isWide = useScreenWidth() >= sizes.tabletWidth;
+  const { width, height } = useWindowDimensions();
+  const isShort = height < MIN_STACKED_HEIGHT && width > height;
+  const isWide = useScreenWidth() >= sizes.tabletWidth && !isShort;
   const { scan, checkTicket } = useScanner(trip);
 
   const controls = (
@@ -51,13 +55,23 @@ function Scanner({ manifest, onOpenPassengers }) {
       title={TITLE}
       caption={joinDetails(formatTime(trip.depart_at), trip.route_name)}
       actions={<BoardedCount trip={trip} onPress={onOpenPassengers} />}
-      footer={!isWide && controls}
+      footer={!isWide && !isShort && controls}
     >
       <Row gap={0} align="stretch" style={styles.panes}>
         <Stack fill gap={0}>
           <CameraPanel onScan={checkTicket} />
           {isWide && <Stack style={styles.wideControls}>{controls}</Stack>}
         </Stack>
+        {isShort && (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.sidePane}
+            contentContainerStyle={styles.sideControls}
+          >
+            {controls}
+          </ScrollView>
+        )}
         {isWide && (
           <Stack style={styles.passengerPane}>
             <PassengerList manifest={manifest} />
@@ -84,6 +98,8 @@ function BoardedCount({ trip, onPress }) {
 const styles = StyleSheet.create({
   panes: { flex: 1 },
   wideControls: { padding: spacing.lg },
+  sidePane: { flexGrow: 0, width: '55%' },
+  sideControls: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
   passengerPane: { width: '46%', maxWidth: 480, borderLeftWidth: 1, borderColor: colors.divider },
   count: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -4,11 +4,14 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../styles/tokens';
 
 export function CancelledBanner({ reason }) {
+  useAnnouncement(`Trip cancelled. ${reason}`);
+
   return (
-    <Row role="alert" aria-live="polite" style={styles.banner}>
+    <Row role="alert" style={styles.banner}>
       <Icon name="alert-circle" size={30} color="onDangerFill" />
       <Stack fill gap={0}>
         <AppText variant="heading" color="onDangerFill">

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -34,8 +34,12 @@ export default function MyTripsScreen() {
   const highlightedTripId = isSplit ? detailParams?.tripId : nextTripId;
   const isPaneEmpty = isSplit && !detailName;
 
+  // Each trip opens by itself only once, so that Android's back button can empty the pane.
+  const autoOpenedTripId = useRef(null);
   useEffect(() => {
-    if (isPaneEmpty && nextTripId) openDetail('TripDetail', { tripId: nextTripId });
+    if (!isPaneEmpty || !nextTripId || autoOpenedTripId.current === nextTripId) return;
+    autoOpenedTripId.current = nextTripId;
+    openDetail('TripDetail', { tripId: nextTripId });
   }, [isPaneEmpty, nextTripId, openDetail]);
 
   function renderItem({ item, index }) {

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 
 /** `onCheck(text)` resolves to the verdict. The keyboard stays open for the next booking ID. */
 export function ManualEntry({ onCheck }) {
   const [text, setText] = useState('');
   const input = useRef(null);
+  const hasLargeText = useHasLargeText();
 
   async function checkText() {
     if (!text.trim()) {
@@ -26,7 +28,7 @@ export function ManualEntry({ onCheck }) {
     <Row gap="sm">
       <TextField
         ref={input}
-        icon="keypad-outline"
+        icon={hasLargeText ? undefined : 'keypad-outline'}
         placeholder="Enter booking ID"
         value={text}
         onChangeText={setText}
@@ -36,7 +38,7 @@ export function ManualEntry({ onCheck }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         style={styles.field}
       />
       <Button variant={text.trim() ? 'primary' : 'secondary'} label="Check" onPress={checkText} />
