@@ -10,8 +10,8 @@ WRONG_CREDENTIALS = {"email": "ana@example.com", "password": "wrong"}
 
 
 @pytest.fixture(autouse=True)
-def use_cheap_decoy_hash(monkeypatch):
-    monkeypatch.setattr(passwords, "_get_decoy_hash", lambda: PASSWORD_HASH)
+def use_cheap_dummy_hash(monkeypatch):
+    monkeypatch.setattr(passwords, "_get_dummy_hash", lambda: PASSWORD_HASH)
 
 
 @pytest.fixture

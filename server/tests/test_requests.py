@@ -12,7 +12,7 @@ from waybill.clock import get_current_time
 from waybill.config import MAX_JSON_BODY_BYTES
 from waybill.logs import LogFormatter
 from waybill.models import db
-from waybill.services import buses
+from waybill.services import buses, conversation_list
 
 BUS = {"plate": "AB 123", "model": "Volvo 9700", "seats": 40}
 
@@ -140,3 +140,24 @@ def test_unexpected_error_is_logged_without_its_message(app, operator_client, lo
     assert "ValueError" in log.text
     assert "in raise_error" in log.text
     assert "Silva" not in log.text + response.text
+
+
+def test_unexpected_error_is_logged_without_the_path(app, operator_client, log, monkeypatch):
+    def raise_error(_actor, _conversation_id):
+        raise ValueError
+
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+    monkeypatch.setattr(conversation_list, "get_conversation_summary", raise_error)
+
+    operator_client.get("/conversations/Silva")
+
+    assert "ValueError" in log.text
+    assert "Silva" not in log.text
+
+
+def test_body_of_another_content_type_is_refused(operator_client, trip):
+    response = operator_client.patch(
+        f"/buses/{trip.bus_id}", data='{"seats": 20}', content_type="text/plain"
+    )
+
+    assert get_error(response) == (400, "bad_request")

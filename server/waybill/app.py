@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
-from flask import Flask
+from flask import Flask, request
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -17,9 +17,15 @@ from waybill.models import db
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+class WaybillFlask(Flask):
+    def log_exception(self, exc_info: Any) -> None:
+        """Log the URL rule instead of the path, which can hold a booking's external reference."""
+        self.logger.error("Exception on %s %s", request.method, request.url_rule, exc_info=exc_info)
+
+
 def create_app(config: Mapping[str, Any], gateways: Gateways) -> Flask:
     """Build the application from the result of `load_config` and the external systems to use."""
-    app = Flask("waybill", static_folder=None)
+    app = WaybillFlask("waybill", static_folder=None)
     app.config.update(config)
     app.extensions["gateways"] = gateways
 

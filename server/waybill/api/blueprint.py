@@ -26,6 +26,9 @@ View = Callable[..., Any]
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Any) -> Any:
+        # webargs ignores such a body, so an edit would succeed without changing anything.
+        if req.content_length and not req.is_json:
+            raise BadRequest("Content-Type must be application/json")
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError):
