@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { colors, spacing } from '../../styles/tokens';
 
 export function CancelledBanner({ reason }) {
