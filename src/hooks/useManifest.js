@@ -1,8 +1,7 @@
-import { useSelector } from 'react-redux';
-
 import { api } from '../store/api';
 import { selectCacheTimes } from '../store/trips/offlineCache';
 import { selectManifest } from '../store/trips/tripSelectors';
+import { useFocusedSelector } from './useFocusedSelector';
 import { selectQueryError, useLoadState } from './useLoadState';
 
 const NO_BOOKINGS = [];
@@ -13,8 +12,8 @@ const NO_BOOKINGS = [];
  */
 export function useManifest(tripId) {
   const query = api.useSyncManifestQuery(tripId, { selectFromResult: selectQueryError });
-  const manifest = useSelector((state) => selectManifest(state, tripId));
-  const savedAt = useSelector((state) => selectCacheTimes(state)[tripId] ?? null);
+  const manifest = useFocusedSelector((state) => selectManifest(state, tripId));
+  const savedAt = useFocusedSelector((state) => selectCacheTimes(state)[tripId] ?? null);
   return {
     trip: manifest?.trip,
     bookings: manifest?.bookings ?? NO_BOOKINGS,

@@ -32,7 +32,6 @@ export function useMessages(conversationId) {
   return {
     messages,
     hasOlder,
-    isLoadingOlder,
     loadOlder,
     sendText: actions.sendText,
     sendPhoto: actions.sendPhoto,

@@ -1,10 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
 
 import { api } from '../store/api';
 import { selectCacheTimes } from '../store/trips/offlineCache';
 import { selectTripList } from '../store/trips/tripsSlice';
+import { useFocusedSelector } from './useFocusedSelector';
 import { selectQueryError, useLoadState } from './useLoadState';
 import { useTripOverlay } from './useTripOverlay';
 
@@ -16,8 +16,8 @@ const addCacheTime = weakMapMemoize((trip, savedAt) => ({ ...trip, saved_at: sav
 /** A captain's trips. `saved_at` is the time of the manifest that is ready for offline use. */
 export function useMyTrips() {
   const query = api.useSyncMyTripsQuery(undefined, { selectFromResult: selectQueryError });
-  const list = useSelector(selectTripList);
-  const cacheTimes = useSelector(selectCacheTimes);
+  const list = useFocusedSelector(selectTripList);
+  const cacheTimes = useFocusedSelector(selectCacheTimes);
   const overlaidTrips = useTripOverlay(list ?? NO_TRIPS);
   const trips = useMemo(
     () => overlaidTrips.map((trip) => addCacheTime(trip, cacheTimes[trip.id] ?? null)),

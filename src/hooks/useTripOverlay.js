@@ -1,8 +1,7 @@
-import { useSelector } from 'react-redux';
-
 import { selectOverlaidTrips } from '../store/trips/tripSelectors';
+import { useFocusedSelector } from './useFocusedSelector';
 
 /** Returns `trips` with this device's unsynced actions applied. */
 export function useTripOverlay(trips) {
-  return useSelector((state) => selectOverlaidTrips(state, trips));
+  return useFocusedSelector((state) => selectOverlaidTrips(state, trips));
 }

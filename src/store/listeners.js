@@ -21,6 +21,6 @@ export function startInterval(callback, intervalMs) {
 }
 
 /** Combines the clean-up functions of several background tasks into one. */
-export function combineStops(...stops) {
-  return () => stops.forEach((stop) => stop());
+export function combineCleanups(...cleanups) {
+  return () => cleanups.forEach((cleanup) => cleanup());
 }

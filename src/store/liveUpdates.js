@@ -2,7 +2,7 @@ import { connectSocket } from '../services/socketClient';
 import { createKeyedThrottle } from '../utils/keyedThrottle';
 import { api } from './api';
 import { retryRequested, selectIsOffline } from './connection/connectionSlice';
-import { combineStops, startInterval, startListener } from './listeners';
+import { combineCleanups, startInterval, startListener } from './listeners';
 import { messageAnnounced } from './messages/messagesSlice';
 import { getMessagesTag, getTripTag, TAG_TYPES, TRIP_LIST_TAGS } from './tags';
 import { selectCachedTripIds } from './trips/offlineCache';
@@ -68,7 +68,7 @@ export const startLiveUpdates = () => (dispatch, getState, extra) => {
   };
   const socket = connectSocket({ apiUrl, openSocket, session, handlers });
 
-  return combineStops(
+  return combineCleanups(
     socket.close,
     throttle.cancelAll,
     startListener(dispatch, retryRequested.match, () => {

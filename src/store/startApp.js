@@ -1,5 +1,5 @@
 import { restoreClockOffset, startConnectionMonitor } from './connection/connectionMonitor';
-import { combineStops, watchState } from './listeners';
+import { combineCleanups, watchState } from './listeners';
 import { startLiveUpdates } from './liveUpdates';
 import { startQueueUploader } from './queue/queueUploader';
 import { restoreSession } from './session/sessionLifecycle';
@@ -7,7 +7,7 @@ import { selectSessionStatus } from './session/sessionSlice';
 import { startOfflineCache } from './trips/offlineCache';
 
 const startAccountTasks = () => (dispatch) =>
-  combineStops(
+  combineCleanups(
     dispatch(startOfflineCache()),
     dispatch(startQueueUploader()),
     dispatch(startLiveUpdates()),
@@ -26,7 +26,7 @@ export const startApp = () => (dispatch, getState) => {
   if (selectSessionStatus(getState()) === 'restoring') {
     dispatch(restoreClockOffset()).then(() => dispatch(restoreSession()));
   }
-  return combineStops(
+  return combineCleanups(
     dispatch(startConnectionMonitor()),
     watchState(dispatch, [selectSessionStatus], syncAccountTasks),
     () => stopAccountTasks?.(),

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { isOver, isRunning } from './statusRules';
 
-export const VALIDATION_WINDOW_MINUTES = 120;
+const VALIDATION_WINDOW_MINUTES = 120;
 export const UNDO_WINDOW_MINUTES = 15;
 
 const BOOKING_CODE_PATTERN = /^[A-Za-z0-9]{8}$/;
@@ -15,21 +15,15 @@ const RESULTS_BY_BOOKING_STATE = {
   cancelled: 'cancelled',
 };
 
-const removeSeparators = (text) => text.replace(/[\s-]/g, '');
-
-export function normalizeBookingCode(text) {
-  return removeSeparators(text).toUpperCase();
-}
-
 /** Parses a QR payload or a typed code into `{bookingCode, tripId}`; any other text gives null. */
 export function parseTicket(text) {
   const payloadMatch = QR_PAYLOAD_PATTERN.exec(text.replace(/\s/g, ''));
   if (payloadMatch) {
     return { bookingCode: payloadMatch[1].toUpperCase(), tripId: payloadMatch[2].toLowerCase() };
   }
+  const code = text.replace(/[\s-]/g, '');
   // Tested before the change of case, which turns some non-ASCII letters into ASCII ones.
-  if (!BOOKING_CODE_PATTERN.test(removeSeparators(text))) return null;
-  return { bookingCode: normalizeBookingCode(text), tripId: null };
+  return BOOKING_CODE_PATTERN.test(code) ? { bookingCode: code.toUpperCase(), tripId: null } : null;
 }
 
 /** Decides a scan on the trip `tripId`. `booking` is the cached one with the ticket's code. */
@@ -60,8 +54,4 @@ export function canUndoBoarding({ booking, isStaff, now }) {
 export function getNoShowRefusal(trip, booking) {
   if (!isRunning(trip.status) && trip.status !== 'arrived') return 'trip_not_departed';
   return booking.state === 'unchecked' ? null : 'booking_not_unchecked';
-}
-
-export function canMarkNoShow(trip, booking) {
-  return getNoShowRefusal(trip, booking) === null;
 }

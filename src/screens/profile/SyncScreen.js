@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { readableColumnStyle, Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useNow } from '../../hooks/useNow';
 import {
@@ -50,6 +50,7 @@ export default function SyncScreen() {
       title="Sync"
       caption="Work saved on this device"
       layout="fixed"
+      contentStyle={readableColumnStyle}
       footer={waitingActions.length > 0 && <RetryButton />}
     >
       <PagedList

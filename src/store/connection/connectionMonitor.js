@@ -1,6 +1,6 @@
 import { buildRequest } from '../../services/requests';
 import { createKeyedThrottle } from '../../utils/keyedThrottle';
-import { combineStops, startInterval, startListener } from '../listeners';
+import { combineCleanups, startInterval, startListener } from '../listeners';
 import {
   clockOffsetMeasured,
   connectionLost,
@@ -57,7 +57,7 @@ export const startConnectionMonitor =
     const requestRetry = () =>
       throttle.run('retry', PROBE_INTERVAL_MS, () => dispatch(retryRequested()));
 
-    return combineStops(
+    return combineCleanups(
       network.subscribe((isConnected) => {
         if (!isConnected) dispatch(connectionLost());
         else if (selectIsOffline(getState())) dispatch(retryNow());

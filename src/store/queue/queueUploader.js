@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { getBackoffDelay } from '../../utils/backoff';
 import { getServerTime, retryRequested } from '../connection/connectionSlice';
-import { combineStops, startInterval, startListener, watchState } from '../listeners';
+import { combineCleanups, startInterval, startListener, watchState } from '../listeners';
 import { forgetActions } from './queueChanges';
 import {
   getStreamKey,
@@ -74,7 +74,7 @@ export const startQueueUploader =
     }
 
     dispatch(pruneSyncedActions(session));
-    return combineStops(
+    return combineCleanups(
       watchState(dispatch, [selectActions], uploadIdleStreams),
       startListener(dispatch, retryRequested.match, () => {
         cancelRetries();

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import { isRunning } from '../../utils/statusRules';
 import { api } from '../api';
 import { getServerTime } from '../connection/connectionSlice';
-import { combineStops, watchState } from '../listeners';
+import { combineCleanups, watchState } from '../listeners';
 import { INBOX_QUERY, selectCachedInbox } from '../messages/inboxSlice';
 import { selectPendingActions } from '../queue/queueSelectors';
 import { selectIsStaff } from '../session/sessionSlice';
@@ -98,7 +98,7 @@ const startManifestPrefetch = () => (dispatch, getState) => {
     }
   }
 
-  return combineStops(
+  return combineCleanups(
     dispatch(api.endpoints.syncMyTrips.initiate()).unsubscribe,
     watchState(dispatch, [selectTripList], () => subscribeTo(selectCachedTripIds(getState()))),
     () => subscribeTo([]),
@@ -111,10 +111,10 @@ export const startOfflineCache =
   (dispatch, getState, { sessions }) => {
     const session = sessions.getRequired();
     const cachedSelectors = [selectTripList, selectStoredManifests, selectCachedInbox];
-    const stopCache = combineStops(
+    const stopCache = combineCleanups(
       watchState(dispatch, cachedSelectors, () => dispatch(saveCache(session))),
       dispatch(api.endpoints.listPages.initiate(INBOX_QUERY)).unsubscribe,
     );
     if (selectIsStaff(getState())) return stopCache;
-    return combineStops(stopCache, dispatch(startManifestPrefetch()));
+    return combineCleanups(stopCache, dispatch(startManifestPrefetch()));
   };

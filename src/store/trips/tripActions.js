@@ -18,10 +18,7 @@ export function getRequiredManifest(state, tripId) {
   return manifest;
 }
 
-const submitTripAction = (fields) => async (dispatch) => {
-  const { receipt } = await dispatch(submitAction(fields, SERVER_WAIT_MS));
-  return { isQueued: !receipt };
-};
+const submitTripAction = (fields) => submitAction(fields, SERVER_WAIT_MS);
 
 export const undoBoarding = (tripId, booking) => async (dispatch, getState) => {
   const state = getState();
