@@ -16,7 +16,7 @@ from waybill.services.ticket_rules import parse_ticket
 LAST_CHARACTER = chr(sys.maxunicode)
 SELECT_BOOKINGS = select(Booking).options(
     joinedload(Booking.trip)
-    .load_only(Trip.depart_at, Trip.status)
+    .load_only(Trip.company_id, Trip.depart_at, Trip.status)
     .joinedload(Trip.route)
     .load_only(Route.name)
 )

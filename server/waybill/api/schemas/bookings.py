@@ -50,6 +50,7 @@ class BookingSchema(ResponseSchema):
 
 class BookingTripSchema(ResponseSchema):
     id = fields.UUID()
+    company_id = fields.UUID()
     route_name = fields.String(attribute="route.name")
     depart_at = UtcDateTime()
     status = Choice(TripStatus)
