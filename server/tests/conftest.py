@@ -14,7 +14,7 @@ from waybill.app import create_app
 from waybill.config import load_config
 from waybill.models import Role, db
 from waybill.services import transaction
-from waybill.services.sessions import create_session
+from waybill.services.identity.sessions import create_session
 
 settings.register_profile(
     "seeded",

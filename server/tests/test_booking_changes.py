@@ -5,10 +5,10 @@ import pytest
 from tests.support.factories import count_rows, create_booking, reload
 from tests.support.trip_requests import build_booking_body
 from waybill.models import Booking, db
-from waybill.services.booking_rules import BookingChange, check_booking_changes
-from waybill.services.bookings import apply_booking_changes
 from waybill.services.errors import RuleError
-from waybill.services.trip_lock import lock_trip
+from waybill.services.scheduling.trip_lock import lock_trip
+from waybill.services.ticketing.booking_rules import BookingChange, check_booking_changes
+from waybill.services.ticketing.bookings import apply_booking_changes
 
 
 def build_creation(trip, **values):

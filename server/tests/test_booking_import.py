@@ -4,7 +4,7 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.factories import count_rows, create_booking, create_trip, reload
 from tests.support.import_files import build_workbook, post_file
 from waybill.models import Booking, BookingState
-from waybill.services.bookings import list_trip_bookings
+from waybill.services.ticketing.bookings import list_trip_bookings
 
 HEADER = "reference,name,seat,status\n"
 TWO_NEW_BOOKINGS = HEADER + "A1,Asha Rao,4,confirmed\nA2,Li Na,5,\n"

@@ -2,8 +2,8 @@ import pytest
 
 from tests.support.factories import create_booking, create_route, create_trip
 from waybill.models import BookingState, TripStatus
-from waybill.services.booking_import_plan import plan_booking_import
 from waybill.services.imports.booking_file import read_booking_file
+from waybill.services.imports.booking_import_plan import plan_booking_import
 from waybill.services.imports.tables import ImportOptions
 
 HEADER = "reference,name,seat,from,to,tickets,phone,status\n"

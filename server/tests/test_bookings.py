@@ -6,7 +6,7 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.factories import count_rows, create_booking, create_route, create_trip, reload
 from tests.support.trip_requests import build_booking_body, scan_ticket
 from waybill.models import Booking
-from waybill.services.ticket_rules import parse_ticket
+from waybill.services.ticketing.ticket_rules import parse_ticket
 
 
 def post_booking(client, trip, **values):

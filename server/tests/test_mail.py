@@ -8,9 +8,13 @@ from tests.support.factories import count_rows, create_account, create_trip, sav
 from tests.support.mail import advance_mail_schedule
 from tests.support.trip_requests import get_time, patch_trip
 from waybill.models import AccountStatus, PasswordResetCode, PendingMail
-from waybill.services.mail import SEND_DUE_MAIL_JOB
-from waybill.services.mail_delivery import FIRST_RETRY_DELAY, MAX_ATTEMPT_COUNT, MAX_RETRY_DELAY
-from waybill.services.notifications import REMINDER_DELAY
+from waybill.services.messaging.mail import SEND_DUE_MAIL_JOB
+from waybill.services.messaging.mail_delivery import (
+    FIRST_RETRY_DELAY,
+    MAX_ATTEMPT_COUNT,
+    MAX_RETRY_DELAY,
+)
+from waybill.services.messaging.notifications import REMINDER_DELAY
 from waybill.tasks import run_job
 
 

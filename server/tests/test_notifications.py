@@ -5,8 +5,8 @@ import pytest
 from tests.support.client import get_error
 from tests.support.factories import count_rows, create_account, create_trip, save
 from waybill.models import AccountStatus, ConflictReason, Notification, NotificationKind
-from waybill.services import inbox
-from waybill.services.notification_text import compose_notification_text
+from waybill.services.messaging import inbox
+from waybill.services.messaging.notification_text import compose_notification_text
 
 
 @pytest.fixture

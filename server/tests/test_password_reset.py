@@ -8,8 +8,8 @@ from tests.support.client import get_error
 from tests.support.factories import PASSWORD, count_rows, create_account
 from waybill.clock import get_current_time
 from waybill.models import PasswordResetCode, RefreshToken, db
-from waybill.services.mail import SEND_DUE_MAIL_JOB
-from waybill.services.password_reset import MAX_CODE_ATTEMPT_COUNT
+from waybill.services.identity.password_reset import MAX_CODE_ATTEMPT_COUNT
+from waybill.services.messaging.mail import SEND_DUE_MAIL_JOB
 from waybill.tasks import run_job
 
 NEW_PASSWORD = "a new password"

@@ -3,7 +3,7 @@ import pytest
 from tests.support.client import get_error
 from tests.support.factories import PASSWORD, PASSWORD_HASH, create_account
 from tests.support.processes import RedisProcess
-from waybill.services import passwords
+from waybill.services.identity import passwords
 
 DEPOT_ADDRESS = "192.0.2.1"
 WRONG_CREDENTIALS = {"email": "ana@example.com", "password": "wrong"}

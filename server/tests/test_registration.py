@@ -5,7 +5,7 @@ import pytest
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import PASSWORD, count_rows, reload, save
 from waybill.models import Account, AccountStatus, db
-from waybill.services.passwords import hash_password
+from waybill.services.identity.passwords import hash_password
 
 
 @pytest.fixture

@@ -12,7 +12,8 @@ from waybill.clock import get_current_time
 from waybill.config import MAX_JSON_BODY_BYTES
 from waybill.logs import LogFormatter
 from waybill.models import db
-from waybill.services import buses, conversation_list
+from waybill.services.fleet import buses
+from waybill.services.messaging import conversation_list
 
 BUS = {"plate": "AB 123", "model": "Volvo 9700", "seats": 40}
 

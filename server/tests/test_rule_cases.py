@@ -8,8 +8,9 @@ from uuid import UUID
 
 import pytest
 
-from waybill.services import status_rules, ticket_rules
 from waybill.services.errors import ServiceError
+from waybill.services.scheduling import status_rules
+from waybill.services.ticketing import ticket_rules
 
 CASES = json.loads((Path(__file__).parents[2] / "test" / "rule-cases.json").read_text())
 parse_time = datetime.fromisoformat

@@ -8,7 +8,7 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.factories import PASSWORD, create_account
 from waybill.clock import get_current_time
 from waybill.models import AccountStatus, RefreshToken, db
-from waybill.services.sessions import authenticate_access_token
+from waybill.services.identity.sessions import authenticate_access_token
 
 
 @pytest.fixture
@@ -59,7 +59,7 @@ def test_authentication_takes_one_statement(captain_client, count_statements):
 def test_access_token_in_use_expires_after_15_minutes(captain_client, monkeypatch):
     assert captain_client.get("/me").status_code == 200
     expiry_time = get_current_time() + timedelta(minutes=15)
-    monkeypatch.setattr("waybill.services.tokens.get_current_time", lambda: expiry_time)
+    monkeypatch.setattr("waybill.services.identity.tokens.get_current_time", lambda: expiry_time)
 
     assert get_error(captain_client.get("/me")) == (401, "token_expired")
 

@@ -9,7 +9,7 @@ from tests.support.factories import create_account, create_booking, create_compa
 from tests.support.sample_data import create_sample_data
 from tests.support.sample_requests import LIST_OPERATIONS, build_list_request, send_request
 from waybill.models import NoteCategory, Role
-from waybill.services import messages, notes
+from waybill.services.messaging import messages, notes
 from waybill.services.transaction import commit_transaction
 
 # An operator sees one company, and nothing notifies an agent.

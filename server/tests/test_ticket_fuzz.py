@@ -4,7 +4,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.support.trip_requests import scan_ticket
-from waybill.services.ticket_rules import (
+from waybill.services.ticketing.ticket_rules import (
     Ticket,
     format_qr_payload,
     generate_booking_code,

@@ -7,7 +7,7 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.factories import count_rows, create_trip
 from tests.support.trip_requests import get_time, list_notification_data
 from waybill.models import Trip
-from waybill.services.trip_series import SeriesPlan, list_periods
+from waybill.services.scheduling.trip_series import SeriesPlan, list_periods
 
 EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 

@@ -13,8 +13,8 @@ from tests.support.photos import encode_image, upload_photo
 from waybill.clock import get_current_time
 from waybill.models import Role, Upload, db
 from waybill.services.errors import RuleError
-from waybill.services.images import ACCEPTED_FORMATS, encode_photo
-from waybill.services.uploads import MAX_PHOTO_BYTES
+from waybill.services.messaging.images import ACCEPTED_FORMATS, encode_photo
+from waybill.services.messaging.uploads import MAX_PHOTO_BYTES
 from waybill.tasks import run_job
 
 

@@ -5,8 +5,8 @@ from flask.cli import with_appcontext
 from marshmallow import ValidationError
 
 from waybill.api.schemas.auth import NewAccountSchema
-from waybill.services.auth import create_agent
 from waybill.services.errors import RuleError
+from waybill.services.identity.auth import create_agent
 from waybill.services.transaction import run_in_transaction
 
 

@@ -8,11 +8,11 @@ from flask import Flask
 from sqlalchemy.exc import SQLAlchemyError
 
 from waybill.gateways.jobs import create_celery_client
-from waybill.services.expired_credentials import delete_expired_credentials
-from waybill.services.mail import SEND_DUE_MAIL_JOB
-from waybill.services.mail_delivery import send_next_due_mail
+from waybill.services.identity.expired_credentials import delete_expired_credentials
+from waybill.services.messaging.mail import SEND_DUE_MAIL_JOB
+from waybill.services.messaging.mail_delivery import send_next_due_mail
+from waybill.services.messaging.uploads import delete_unused_uploads
 from waybill.services.transaction import run_in_transaction
-from waybill.services.uploads import delete_unused_uploads
 
 HOUR_SECONDS = 3600
 

@@ -6,7 +6,7 @@ from random import Random
 from dev.server.demo.rows import get_past_time, save
 from waybill.models import Booking, BookingState, Trip, TripStatus, Validation, ValidationResult
 from waybill.models.booking import BOOKING_CODE_LENGTH
-from waybill.services.ticket_rules import BOOKING_CODE_ALPHABET, format_qr_payload
+from waybill.services.ticketing.ticket_rules import BOOKING_CODE_ALPHABET, format_qr_payload
 
 PASSENGER_NAMES = """
     Aarav Kulkarni, Divya Menon, Farhan Siddiqui, Grace Pinto, Harini Subramanian, Irfan Pasha,

@@ -15,7 +15,7 @@ from waybill.models import (
     NotificationKind,
     Trip,
 )
-from waybill.services.notification_text import compose_notification_text
+from waybill.services.messaging.notification_text import compose_notification_text
 
 READ_AFTER_MINUTES = 60
 

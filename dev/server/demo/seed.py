@@ -9,7 +9,7 @@ from dev.server.demo.messages import add_conversation
 from dev.server.demo.rows import save
 from dev.server.demo.trips import add_trip
 from waybill.models import Account, AccountStatus, Bus, Company, Role, Route, Stop
-from waybill.services.passwords import hash_password
+from waybill.services.identity.passwords import hash_password
 
 LOGINS_BY_EMAIL = {login["email"]: login for login in DEMO_ACCOUNTS}
 STOP_FIELDS = ("name", "offset_min", "lat", "lon")

@@ -22,7 +22,8 @@ from waybill.models import (
     Validation,
     ValidationResult,
 )
-from waybill.services import api_keys, messages, notes, notices, uploads
+from waybill.services.identity import api_keys
+from waybill.services.messaging import messages, notes, notices, uploads
 from waybill.services.transaction import commit_transaction
 
 # Occurs in every name and text that only the company's staff and the trip's captain may read.

@@ -9,7 +9,7 @@ from tests.support.factories import PASSWORD, create_account
 from tests.support.photos import encode_image
 from waybill.models import Role
 from waybill.openapi import build_openapi_document
-from waybill.services.sessions import create_session
+from waybill.services.identity.sessions import create_session
 from waybill.services.transaction import run_in_transaction
 
 STOP_FILE = b"name,offset_min\nCentral,0\nHarbour,30\n"

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from waybill.clock import get_current_time
 from waybill.models import Notification, db
-from waybill.services.ticket_rules import format_qr_payload
+from waybill.services.ticketing.ticket_rules import format_qr_payload
 
 
 def get_time(**offset):

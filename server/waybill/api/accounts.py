@@ -9,8 +9,8 @@ from waybill.api.schemas.accounts import (
     AccountUpdateSchema,
 )
 from waybill.models import Account
-from waybill.services import accounts
 from waybill.services.access import Actor
+from waybill.services.identity import accounts
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("accounts", __name__)

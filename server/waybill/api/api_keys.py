@@ -5,8 +5,8 @@ from waybill.api.blueprint import Blueprint, authenticate
 from waybill.api.schemas.api_keys import ApiKeyCreateSchema, ApiKeyPageSchema, CreatedApiKeySchema
 from waybill.api.schemas.common import PageQuerySchema
 from waybill.models import ApiKey
-from waybill.services import api_keys
 from waybill.services.access import Actor
+from waybill.services.identity import api_keys
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("api_keys", __name__)

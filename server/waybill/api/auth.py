@@ -12,10 +12,10 @@ from waybill.api.schemas.auth import (
     SessionSchema,
 )
 from waybill.models import Role
-from waybill.services import auth, sessions
-from waybill.services.auth import ApprovalRequest
 from waybill.services.errors import ForbiddenError
-from waybill.services.sessions import Session
+from waybill.services.identity import auth, sessions
+from waybill.services.identity.auth import ApprovalRequest
+from waybill.services.identity.sessions import Session
 
 blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 

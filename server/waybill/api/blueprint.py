@@ -11,7 +11,7 @@ from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import BadRequest
 
 from waybill.services.errors import UnauthorizedError
-from waybill.services.sessions import authenticate_access_token
+from waybill.services.identity.sessions import authenticate_access_token
 from waybill.services.transaction import release_connection, run_in_transaction
 
 # Allows for the boundaries and the form fields around a file of the maximum size.

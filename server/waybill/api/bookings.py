@@ -11,10 +11,10 @@ from waybill.api.schemas.bookings import (
 )
 from waybill.api.schemas.validations import ActionSchema, CorrectionSchema
 from waybill.models import Booking
-from waybill.services import booking_search, bookings
 from waybill.services.access import Actor
 from waybill.services.pagination import Page
 from waybill.services.scans import corrections
+from waybill.services.ticketing import booking_search, bookings
 
 blueprint = Blueprint("bookings", __name__)
 

@@ -5,8 +5,8 @@ from waybill.api.blueprint import Blueprint, authenticate
 from waybill.api.schemas.buses import BusCreateSchema, BusPageSchema, BusSchema, BusUpdateSchema
 from waybill.api.schemas.common import CompanySearchQuerySchema
 from waybill.models import Bus
-from waybill.services import buses
 from waybill.services.access import Actor
+from waybill.services.fleet import buses
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("buses", __name__)

@@ -4,8 +4,8 @@ from waybill.api.blueprint import Blueprint, authenticate
 from waybill.api.schemas.common import SearchQuerySchema
 from waybill.api.schemas.companies import CompanyCreateSchema, CompanyPageSchema, CompanySchema
 from waybill.models import Company
-from waybill.services import companies
 from waybill.services.access import Actor
+from waybill.services.identity import companies
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("companies", __name__)

@@ -11,8 +11,8 @@ from waybill.api.schemas.conversations import (
     MessageSchema,
     ReadMarkerSchema,
 )
-from waybill.services import conversation_list, conversations, messages
 from waybill.services.access import Actor
+from waybill.services.messaging import conversation_list, conversations, messages
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("conversations", __name__)

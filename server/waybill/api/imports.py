@@ -13,8 +13,8 @@ from waybill.api.schemas.imports import (
     StopImportFormSchema,
     StopImportPreviewSchema,
 )
-from waybill.services import booking_import, stop_import
 from waybill.services.access import Actor
+from waybill.services.imports import booking_import, stop_import
 from waybill.services.imports.limits import MAX_FILE_BYTES
 from waybill.services.imports.stop_file import StopPreview
 

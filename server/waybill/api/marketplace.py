@@ -12,9 +12,9 @@ from waybill.api.schemas.marketplace import (
     MarketplaceTripQuerySchema,
 )
 from waybill.models import Booking
-from waybill.services import marketplace
-from waybill.services.api_keys import authenticate_api_key
+from waybill.services.identity.api_keys import authenticate_api_key
 from waybill.services.pagination import Page
+from waybill.services.ticketing import marketplace
 
 blueprint = Blueprint("marketplace", __name__)
 

@@ -10,9 +10,9 @@ from waybill.api.schemas.accounts import (
 )
 from waybill.api.schemas.auth import SessionSchema
 from waybill.models import Account
-from waybill.services import account_deletion, profile
 from waybill.services.access import Actor
-from waybill.services.sessions import Session
+from waybill.services.identity import account_deletion, profile
+from waybill.services.identity.sessions import Session
 
 blueprint = Blueprint("me", __name__)
 

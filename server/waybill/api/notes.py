@@ -5,8 +5,8 @@ from flask import Response, jsonify
 
 from waybill.api.blueprint import Blueprint, authenticate
 from waybill.api.schemas.notes import CreatedNoteSchema, NoteCreateSchema, NoteSchema
-from waybill.services import notes
 from waybill.services.access import Actor
+from waybill.services.messaging import notes
 
 blueprint = Blueprint("notes", __name__)
 

@@ -12,8 +12,8 @@ from waybill.api.schemas.notifications import (
     UnreadCountSchema,
 )
 from waybill.models import Notification
-from waybill.services import inbox, notices
 from waybill.services.access import Actor
+from waybill.services.messaging import inbox, notices
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("notifications", __name__)

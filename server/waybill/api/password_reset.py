@@ -5,8 +5,8 @@ from marshmallow import Schema
 from waybill.api.blueprint import Blueprint
 from waybill.api.rate_limits import get_email_key, limiter
 from waybill.api.schemas.fields import Email, Password, Text
-from waybill.services import password_reset
 from waybill.services.errors import RuleError
+from waybill.services.identity import password_reset
 from waybill.services.transaction import commit_transaction
 
 # Each code allows a few guesses, so the limit on codes also bounds the guesses for an account.

@@ -6,7 +6,7 @@ from flask import Response, g, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
-from waybill.services.tokens import hash_token
+from waybill.services.identity.tokens import hash_token
 
 FAILED_SIGN_INS_PER_ACCOUNT_AND_ADDRESS = "10 per 15 minutes"
 FAILED_SIGN_INS_PER_ACCOUNT = "30 per 15 minutes"

@@ -10,8 +10,8 @@ from waybill.api.schemas.routes import (
     RouteUpdateSchema,
 )
 from waybill.models import Route
-from waybill.services import routes
 from waybill.services.access import Actor
+from waybill.services.fleet import routes
 from waybill.services.pagination import Page
 
 blueprint = Blueprint("routes", __name__)

@@ -14,7 +14,7 @@ from waybill.clock import get_current_time
 from waybill.gateways.client_managers import ROOM_REVOKED_EVENT, SESSION_ENDED_EVENT
 from waybill.gateways.rooms import get_trip_room
 from waybill.services.access import Actor
-from waybill.services.socket_access import find_active_session_ids, get_captain_ids
+from waybill.services.messaging.socket_access import find_active_session_ids, get_captain_ids
 
 EXPIRY_CHECK_SECONDS = 0.5
 EXPIRY_CHECKS_PER_ACCESS_CHECK = 10

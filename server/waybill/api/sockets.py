@@ -17,10 +17,10 @@ from waybill.api.schemas.fields import Text
 from waybill.api.socket_monitor import SocketConnection, SocketMonitor
 from waybill.gateways import Gateways
 from waybill.gateways.threads import is_gevent_active
-from waybill.services import messages
 from waybill.services.errors import ServiceError, ServiceUnavailableError, UnauthorizedError
-from waybill.services.sessions import authenticate_access_token
-from waybill.services.socket_access import authorize_room, get_automatic_rooms
+from waybill.services.identity.sessions import authenticate_access_token
+from waybill.services.messaging import messages
+from waybill.services.messaging.socket_access import authorize_room, get_automatic_rooms
 from waybill.services.transaction import run_in_transaction
 
 MAX_PACKET_BYTES = 64 * 1024

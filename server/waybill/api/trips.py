@@ -18,11 +18,18 @@ from waybill.api.schemas.trips import (
     TripUpdateSchema,
 )
 from waybill.models import Trip
-from waybill.services import dashboard, trip_edits, trip_queries, trip_series, trip_status, trips
 from waybill.services.access import Actor
 from waybill.services.pagination import Page
+from waybill.services.scheduling import (
+    dashboard,
+    trip_edits,
+    trip_queries,
+    trip_series,
+    trip_status,
+    trips,
+)
+from waybill.services.scheduling.trip_summaries import TripSummary, describe_trip
 from waybill.services.transaction import commit_transaction
-from waybill.services.trip_summaries import TripSummary, describe_trip
 
 blueprint = Blueprint("trips", __name__)
 manifest_schema = ManifestSchema()

@@ -5,8 +5,8 @@ from flask import Response, send_file
 
 from waybill.api.blueprint import Blueprint, authenticate, limit_body
 from waybill.api.schemas.uploads import UploadFileSchema, UploadFormSchema, UploadSchema
-from waybill.services import uploads
 from waybill.services.access import Actor
+from waybill.services.messaging import uploads
 
 PHOTO_CACHE_SECONDS = 24 * 3600
 

@@ -13,7 +13,7 @@ from waybill.api.schemas.fields import (
 from waybill.models import BookingState, TripStatus
 from waybill.models.booking import BOOKING_CODE_LENGTH, MAX_PHONE_LENGTH
 from waybill.models.bus import MAX_SEAT_COUNT
-from waybill.services.ticket_rules import BOOKING_CODE_PATTERN, format_qr_payload
+from waybill.services.ticketing.ticket_rules import BOOKING_CODE_PATTERN, format_qr_payload
 
 
 class OptionalText(Text):

@@ -5,7 +5,7 @@ from marshmallow import Schema, fields, post_load, validate
 
 from waybill.api.schemas.common import ResponseSchema
 from waybill.api.schemas.fields import Choice, Integer, Text
-from waybill.services.booking_import_plan import ImportAction
+from waybill.services.imports.booking_import_plan import ImportAction
 from waybill.services.imports.decoding import ENCODINGS
 from waybill.services.imports.header_names import BOOKING_HEADER_NAMES, STOP_HEADER_NAMES
 from waybill.services.imports.layout import HeaderNames

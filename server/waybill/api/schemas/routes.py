@@ -5,7 +5,7 @@ from marshmallow import Schema, ValidationError, fields, post_load, validates_sc
 from waybill.api.schemas.common import PageSchema, ResponseSchema
 from waybill.api.schemas.fields import BoundedList, Integer, Number, Text, Uuid
 from waybill.models.route import MAX_STOP_COUNT, MIN_STOP_COUNT
-from waybill.services.route_stops import StopInput
+from waybill.services.fleet.route_stops import StopInput
 
 MAX_OFFSET_MINUTES = 7 * 24 * 60
 

@@ -18,8 +18,8 @@ from waybill.api.schemas.fields import (
 from waybill.api.schemas.notes import NoteSchema
 from waybill.api.schemas.routes import StopSchema
 from waybill.models import TripStatus
-from waybill.services.trip_attention import AttentionReason
-from waybill.services.trip_schedule import ResourceKind
+from waybill.services.scheduling.trip_attention import AttentionReason
+from waybill.services.scheduling.trip_schedule import ResourceKind
 
 MAX_CANCEL_REASON_LENGTH = 500
 MAX_DASHBOARD_PERIOD = timedelta(days=31)

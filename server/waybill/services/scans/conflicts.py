@@ -14,7 +14,7 @@ from waybill.models import (
     db,
 )
 from waybill.services.access import Actor
-from waybill.services.notifications import notify_accounts, notify_operators
+from waybill.services.messaging.notifications import notify_accounts, notify_operators
 from waybill.services.scans.records import BookingRecord, TripRecord, ValidationRecord
 
 

@@ -15,12 +15,12 @@ from waybill.models import (
     db,
 )
 from waybill.services.access import Actor, can_access_company, can_access_trip
-from waybill.services.bookings import clear_boarding, lock_booking
 from waybill.services.errors import NotFoundError, RuleError
 from waybill.services.events import publish_trip_updated
-from waybill.services.ticket_rules import check_no_show, check_undo_window
-from waybill.services.trip_actions import is_action_applied, record_action
-from waybill.services.trip_lock import lock_trip
+from waybill.services.scheduling.trip_actions import is_action_applied, record_action
+from waybill.services.scheduling.trip_lock import lock_trip
+from waybill.services.ticketing.bookings import clear_boarding, lock_booking
+from waybill.services.ticketing.ticket_rules import check_no_show, check_undo_window
 
 
 @dataclass(frozen=True)

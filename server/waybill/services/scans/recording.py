@@ -13,12 +13,12 @@ from waybill.services.events import publish_trip_updated
 from waybill.services.scans import records
 from waybill.services.scans.conflicts import ConflictReporter, is_rejected_but_valid
 from waybill.services.scans.records import BookingRecord, TripRecord, ValidationRecord
-from waybill.services.ticket_rules import (
+from waybill.services.scheduling.trip_assignments import find_unassignment_time
+from waybill.services.ticketing.ticket_rules import (
     check_validation_window,
     decide_validation_result,
     parse_ticket,
 )
-from waybill.services.trip_assignments import find_unassignment_time
 
 
 @dataclass(frozen=True)

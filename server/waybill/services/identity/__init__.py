@@ -1,0 +1,1 @@
+"""Companies, accounts, sessions and credentials."""

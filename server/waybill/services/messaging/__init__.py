@@ -1,0 +1,1 @@
+"""Notifications, notes, chat, photos and mail."""

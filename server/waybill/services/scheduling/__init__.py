@@ -1,0 +1,1 @@
+"""Trips: their schedule, captain, status and summaries."""

@@ -1,0 +1,1 @@
+"""Bookings, from the editor and from a marketplace."""
