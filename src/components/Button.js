@@ -39,7 +39,7 @@ export function Button({
   return (
     <Stack gap="sm" style={style}>
       {disabled && disabledReason ? (
-        <AppText variant="caption" align="center">
+        <AppText variant="caption" align="center" maxFontSizeMultiplier={1.3}>
           {disabledReason}
         </AppText>
       ) : null}
@@ -67,6 +67,7 @@ export function Button({
           variant={appearance.isText ? 'bodySmall' : 'body'}
           color={appearance.textColor}
           align="center"
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

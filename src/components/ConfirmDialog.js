@@ -20,7 +20,7 @@ export function ConfirmDialog({
     <Overlay role="alertdialog" label={title} onDismiss={onCancel}>
       <View style={styles.area}>
         <Animated.View entering={FadeInDown.duration(180)} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
@@ -29,15 +29,15 @@ export function ConfirmDialog({
                 {message}
               </AppText>
             ) : null}
-            <Stack gap="sm" style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={onConfirm}
-              />
-              <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-            </Stack>
           </ScrollView>
+          <Stack gap="sm" style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          </Stack>
         </Animated.View>
       </View>
     </Overlay>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  actions: { marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: 0 },
+  actions: { padding: spacing.xxl, paddingTop: spacing.xl },
 });

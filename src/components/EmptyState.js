@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
+import { useHasLargeText } from './useHasLargeText';
 
 /** `isCompact` fits it inside a card. */
 export function EmptyState({
@@ -17,8 +18,10 @@ export function EmptyState({
   style,
   children,
 }) {
+  const padding = useHasLargeText() ? styles.largeTextPadding : styles.padding;
+
   return (
-    <Stack gap="sm" align="center" style={[styles.container, !isCompact && styles.spacious, style]}>
+    <Stack gap="sm" align="center" style={[styles.container, !isCompact && padding, style]}>
       <Icon name={icon} size={isCompact ? 36 : 52} color="textMuted" />
       <AppText variant={isCompact ? 'caption' : 'body'} align="center">
         {title}
@@ -36,6 +39,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', maxWidth: sizes.dialogWidth, paddingVertical: spacing.sm },
-  spacious: { paddingHorizontal: spacing.xxl, paddingVertical: 48 },
+  largeTextPadding: { padding: spacing.lg },
+  padding: { paddingHorizontal: spacing.xxl, paddingVertical: 48 },
   action: { minWidth: 180, marginTop: spacing.md },
 });

@@ -4,12 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../styles/tokens';
 import { EmptyState } from './EmptyState';
 
-/** Catches a render error and remounts its children on request. The store lives above it. */
+/**
+ * Catches a render error, calls `onError` and remounts its children on request. The store lives
+ * above it.
+ */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    this.props.onError();
   }
 
   render() {

@@ -7,9 +7,9 @@ import { useMessages } from '../hooks/useMessages';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-function FaultyChat() {
+function FaultyChat({ isInitiallyFaulty = false }) {
   const { messages, sendText } = useMessages('support_1');
-  const [hasFault, setHasFault] = useState(false);
+  const [hasFault, setHasFault] = useState(isInitiallyFaulty);
   if (hasFault) throw new Error('Render failed');
   return (
     <>
@@ -42,4 +42,12 @@ test('the app reopens after a render error with its queue intact', async () => {
   await act(async () => {});
 
   expect(screen.getByText('Queued: 1')).toBeOnTheScreen();
+});
+
+test('an error in the first render hides the splash screen that would cover the recovery', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  const { services } = await renderComponent(<FaultyChat isInitiallyFaulty />);
+
+  expect(services.splashScreen.hide).toHaveBeenCalled();
 });

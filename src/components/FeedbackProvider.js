@@ -1,5 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { colors, radii, sizes } from '../styles/tokens';
@@ -18,7 +19,10 @@ export function FeedbackProvider({ children }) {
 
   const feedback = useMemo(
     () => ({
-      confirm: (dialogProps) => new Promise((resolve) => setConfirmation({ dialogProps, resolve })),
+      openDialog: (ownerId, dialogProps) =>
+        new Promise((resolve) => setConfirmation({ ownerId, dialogProps, resolve })),
+      cancelDialog: (ownerId) =>
+        setConfirmation((current) => (current?.ownerId === ownerId ? null : current)),
       showSnackbar(text) {
         setSnackbar((previous) => ({ text, key: (previous?.key ?? 0) + 1 }));
         AccessibilityInfo.announceForAccessibility(text);
@@ -26,6 +30,9 @@ export function FeedbackProvider({ children }) {
     }),
     [],
   );
+
+  // Settles a dialog that was cancelled or replaced before the user answered it.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
 
   function closeDialog(isConfirmed) {
     setConfirmation(null);
@@ -46,22 +53,25 @@ export function FeedbackProvider({ children }) {
       </OverlayHost>
 
       {snackbar && (
-        <Snackbar
-          visible
-          key={snackbar.key}
-          duration={SNACKBAR_DURATION_MS}
-          onDismiss={hideSnackbar}
-          wrapperStyle={styles.snackbarArea}
-          style={styles.snackbar}
-        >
-          <AppText variant="bodySmall">{snackbar.text}</AppText>
-        </Snackbar>
+        <KeyboardStickyView style={styles.snackbarLayer}>
+          <Snackbar
+            visible
+            key={snackbar.key}
+            duration={SNACKBAR_DURATION_MS}
+            onDismiss={hideSnackbar}
+            wrapperStyle={styles.snackbarArea}
+            style={styles.snackbar}
+          >
+            <AppText variant="bodySmall">{snackbar.text}</AppText>
+          </Snackbar>
+        </KeyboardStickyView>
       )}
     </FeedbackContext>
   );
 }
 
 const styles = StyleSheet.create({
+  snackbarLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   // Above the tab bar and a pinned button, and never in the way of a tap.
   snackbarArea: { bottom: 80, alignItems: 'center', pointerEvents: 'none' },
   snackbar: {

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useHasLargeText } from './useHasLargeText';
 
 /** A pressable row ends in a chevron unless `trailing` is given (null for nothing). */
 export function ListRow({
@@ -21,11 +22,14 @@ export function ListRow({
   style,
   ...pressableProps
 }) {
+  const hasLargeText = useHasLargeText();
   const titleColor = tone === 'danger' ? 'danger' : 'textPrimary';
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />;
   const content = (
     <Row style={[styles.row, style]}>
-      {icon ? <IconTile icon={icon} tone={disabled ? 'neutral' : tone} size={44} /> : leading}
+      {icon
+        ? !hasLargeText && <IconTile icon={icon} tone={disabled ? 'neutral' : tone} size={44} />
+        : leading}
       <Stack fill gap={2}>
         <AppText color={disabled ? 'textMuted' : titleColor}>{title}</AppText>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}

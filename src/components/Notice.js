@@ -6,16 +6,19 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = { danger: 'alert-circle', success: 'checkmark-circle', accent: 'warning' };
 
 /** An inline message. One with the danger tone is an alert for screen readers. */
 export function Notice({ tone = 'info', icon, title, message, actionLabel, onAction, style }) {
   const { color, tint } = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
+
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
       align="flex-start"
       style={[styles.notice, { backgroundColor: tint }, style]}
     >

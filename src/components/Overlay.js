@@ -33,7 +33,9 @@ export function Overlay({ label, role = 'dialog', onDismiss, children }) {
 
   return (
     <Portal>
+      {/* A flattened view receives no escape gesture. */}
       <View
+        collapsable={false}
         role={role}
         aria-modal={id === topOverlayId}
         aria-hidden={id !== topOverlayId}

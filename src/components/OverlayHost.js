@@ -26,7 +26,8 @@ export function OverlayHost({ onOverlayOpen, children }) {
   return (
     <OverlayContext value={overlays}>
       <Portal.Host>
-        <View aria-hidden={overlayIds.length > 0} style={styles.host}>
+        {/* If it could be flattened, each change of aria-hidden would reattach every native view. */}
+        <View collapsable={false} aria-hidden={overlayIds.length > 0} style={styles.host}>
           {children}
         </View>
       </Portal.Host>

@@ -28,6 +28,7 @@ export function PickerRow({
     <Stack gap="sm" style={style}>
       <PressableScale
         aria-label={`${label}: ${value || placeholder}`}
+        accessibilityHint={error}
         disabled={disabled}
         onPress={openPicker}
         pressedScale={0.98}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../styles/tokens';
-import { normalizeSearchText } from '../utils/text';
+import { matchesSearch } from '../utils/search';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -13,10 +13,22 @@ import { Sheet } from './Sheet';
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 
 function filterOptions(options, search) {
-  const query = normalizeSearchText(search);
-  return options.filter(({ label, caption }) =>
-    normalizeSearchText(`${label} ${caption ?? ''}`).includes(query),
-  );
+  return options.filter(({ label, caption }) => matchesSearch(search, label, caption));
+}
+
+/**
+ * Holds its own text. Props reach a portal one commit late, and a native input whose `value` lags
+ * is reset to it, which moves the cursor and drops characters.
+ */
+function OptionSearchField({ onChangeText }) {
+  const [text, setText] = useState('');
+
+  function changeText(newText) {
+    setText(newText);
+    onChangeText(newText);
+  }
+
+  return <SearchField value={text} onChangeText={changeText} style={styles.search} />;
 }
 
 /**
@@ -72,11 +84,7 @@ export function PickerSheet({
   );
   return (
     <Sheet title={title} caption={caption} onDismiss={onDismiss} layout="fixed">
-      <SearchField
-        value={query}
-        onChangeText={onSearchChange ?? setLocalSearch}
-        style={styles.search}
-      />
+      <OptionSearchField onChangeText={onSearchChange ?? setLocalSearch} />
       <PagedList
         list={{ ...list, items: onSearchChange ? options : filterOptions(options, query) }}
         keyExtractor={(option) => String(option.value)}

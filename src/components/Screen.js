@@ -13,6 +13,13 @@ import { Header } from './Header';
 import { PullToRefresh } from './PullToRefresh';
 import { Stack } from './Stack';
 
+/** A `contentStyle` that centres a `fixed` layout at the width of a form. */
+export const readableColumnStyle = {
+  width: '100%',
+  maxWidth: sizes.readableWidth,
+  alignSelf: 'center',
+};
+
 function ScrollLayout({ footer, bottomInset, onRefresh, isRefreshing, contentStyle, children }) {
   return (
     <>
@@ -38,7 +45,12 @@ function FormLayout({ footer, bottomInset, contentStyle, children }) {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, styles.formContent, styles.readable, contentStyle]}
+        contentContainerStyle={[
+          styles.content,
+          styles.formContent,
+          readableColumnStyle,
+          contentStyle,
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -69,7 +81,7 @@ function Footer({ bottomInset, children }) {
   if (!children) return <View style={{ height: bottomInset }} />;
   return (
     <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
-      <Stack gap="sm" style={[styles.readable, styles.footerContent]}>
+      <Stack gap="sm" style={[readableColumnStyle, styles.footerContent]}>
         {children}
       </Stack>
     </View>
@@ -119,7 +131,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   formContent: { gap: spacing.lg },
-  readable: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
   footerContent: { paddingHorizontal: spacing.lg },
   footer: {
     paddingTop: spacing.md,

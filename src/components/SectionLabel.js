@@ -5,8 +5,8 @@ import { Row } from './Row';
 
 export function SectionLabel({ label, detail, style }) {
   return (
-    <Row justify="space-between" style={style}>
-      <AppText role="heading" variant="label" style={styles.label}>
+    <Row wrap gap="xs" justify="space-between" style={style}>
+      <AppText role="heading" variant="label" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
       {detail ? (
@@ -19,6 +19,6 @@ export function SectionLabel({ label, detail, style }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: '100%' },
   detail: { flexShrink: 0 },
 });

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
+import { SheetScrollView } from './SheetScrollView';
 import { Stack } from './Stack';
 
 /**
@@ -21,7 +22,11 @@ export function Sheet({ title, caption, onDismiss, footer, layout = 'scroll', ch
 
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isCentered ? 0 : -insets.bottom}
+        style={styles.keyboardArea}
+      >
         <View
           style={[
             styles.area,
@@ -42,20 +47,18 @@ export function Sheet({ title, caption, onDismiss, footer, layout = 'scroll', ch
                 <AppText role="heading" variant="heading" numberOfLines={3}>
                   {title}
                 </AppText>
-                {caption ? <AppText variant="caption">{caption}</AppText> : null}
+                {caption ? (
+                  <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+                    {caption}
+                  </AppText>
+                ) : null}
               </Stack>
               <IconButton icon="close" label="Close" color="textSecondary" onPress={onDismiss} />
             </Row>
             {isFixed ? (
               <Stack fill>{children}</Stack>
             ) : (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             )}
             {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
           </Animated.View>
@@ -83,7 +86,6 @@ const styles = StyleSheet.create({
   tallSheet: { height: 640 },
   centeredSheet: { borderRadius: radii.sheet },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.md },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

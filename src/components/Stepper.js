@@ -1,10 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
 export function Stepper({ label, value, min = 1, max, onChange }) {
+  function changeValue(newValue) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(`${label}: ${newValue}`);
+  }
+
   return (
     <Row gap="xs">
       <AppText variant="label" style={styles.label}>
@@ -16,9 +21,9 @@ export function Stepper({ label, value, min = 1, max, onChange }) {
         icon="remove"
         label={`Fewer ${label.toLowerCase()}`}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <AppText aria-live="polite" variant="title" align="center" isTabular style={styles.value}>
+      <AppText variant="title" align="center" isTabular style={styles.value}>
         {value}
       </AppText>
       <IconButton
@@ -27,7 +32,7 @@ export function Stepper({ label, value, min = 1, max, onChange }) {
         icon="add"
         label={`More ${label.toLowerCase()}`}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

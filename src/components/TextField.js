@@ -48,6 +48,7 @@ export function TextField({
         <TextInput
           mode="outlined"
           aria-label={label ?? inputProps.placeholder}
+          accessibilityHint={error}
           error={Boolean(error)}
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}

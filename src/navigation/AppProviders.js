@@ -21,7 +21,7 @@ export function AppProviders({ services, store, children }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                <ErrorBoundary>
+                <ErrorBoundary onError={services.splashScreen.hide}>
                   <FeedbackProvider>{children}</FeedbackProvider>
                 </ErrorBoundary>
               </PaperProvider>

@@ -1,8 +1,16 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { buildAccount, buildManifest, buildPage, buildTrip } from '../../test/support/jest/records';
+import {
+  buildAccount,
+  buildManifest,
+  buildNote,
+  buildNotification,
+  buildPage,
+  buildTrip,
+} from '../../test/support/jest/records';
 import { renderApp } from '../../test/support/jest/render';
+import { pressButton } from '../../test/support/jest/steps';
 
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
@@ -63,10 +71,39 @@ test('a form in the detail pane keeps its input when the window narrows', async 
   setWindowSize(TABLET);
   await renderApp({ routes });
   await openTrip();
-  await userEvent.press(screen.getByRole('button', { name: 'Add note' }));
+  await pressButton('Add note');
   await userEvent.type(await screen.findByLabelText('Note'), 'Flat');
 
   setWindowSize(PHONE);
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Flat');
+});
+
+test('a phone opens the trip of a push over the tabs', async () => {
+  const { socket } = await renderApp({
+    routes: { ...routes, 'POST /notifications/read': { unread_count: 0 } },
+  });
+  await act(async () => socket.receive('notification:new', buildNotification(trip)));
+
+  await userEvent.press(screen.getByText('Use bay 4 tonight.'));
+  await screen.findByText('Stops');
+
+  expect(screen.queryByRole('tab', { name: 'My trips' })).toBeNull();
+});
+
+test('a note that is saved after its screen was left closes no other screen', async () => {
+  let respond;
+  const response = new Promise((resolve) => (respond = resolve));
+  await renderApp({ routes: { ...routes, 'POST /trips/:tripId/notes': () => response } });
+  await openTrip();
+  await pressButton('Add note');
+  await userEvent.type(await screen.findByLabelText('Note'), 'Flat');
+  await pressButton('Post note');
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await act(async () => respond(buildNote(trip, { trip_revision: 2 })));
+  await screen.findByText('Note added');
+
+  expect(screen.queryByRole('heading', { name: 'My trips' })).toBeNull();
 });

@@ -1,7 +1,7 @@
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export function limitLength(maxLength) {
+function limitLength(maxLength) {
   return { maxLength: { value: maxLength, message: `Use at most ${maxLength} characters` } };
 }
 

@@ -8,6 +8,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts that are present into one label for screen readers. */
+export function joinSpokenParts(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** Returns "3, 4 and 5", or "3, 4, 5 and 2 more" past `maxCount` items. */
 export function joinList(items, maxCount = 6) {
   const hiddenCount = items.length - maxCount;

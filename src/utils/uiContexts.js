@@ -6,5 +6,5 @@ import { createContext } from 'react';
  */
 export const ScreenContext = createContext({});
 
-/** Holds `confirm` and `showSnackbar`, from FeedbackProvider. */
+/** Holds `openDialog`, `cancelDialog` and `showSnackbar`, from FeedbackProvider. */
 export const FeedbackContext = createContext(null);

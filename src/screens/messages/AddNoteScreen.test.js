@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildManifest, buildNote, buildTrip } from '../../../test/support/jest/records';
 import { renderScreen } from '../../../test/support/jest/render';
@@ -52,4 +53,12 @@ test.each([
 
   expect(await screen.findByText(expectedError)).toBeVisible();
   expect(fakeApi.getRequests(NOTES_ROUTE)).toEqual([]);
+});
+
+test('a screen reader announces why a note is refused', async () => {
+  await writeNote(' ');
+
+  await pressButton('Post note');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Write the note first');
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { createErrorResponse, failConnection } from '../../../test/support/jest/fakeApi';
 import {
@@ -107,4 +108,17 @@ test('a photo opens in the viewer', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /^Open photo/ }));
 
   expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
+test('sending a message scrolls from earlier messages to the newest', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await renderChat({
+    messages: [buildMessage(conversationId, { sequence: 1 })],
+    routes: { [SEND_ROUTE]: failConnection },
+  });
+  scrollToOffset.mockClear();
+
+  await sendMessage('Running late');
+
+  await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0 }));
 });

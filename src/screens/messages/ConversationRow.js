@@ -3,6 +3,7 @@ import { CountBadge } from '../../components/CountBadge';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { joinSpokenParts } from '../../utils/text';
 import { formatTimeAgo } from '../../utils/time';
 import { describeConversation, describeLastMessage } from './conversationText';
 import { InboxRow } from './InboxRow';
@@ -14,9 +15,7 @@ export function ConversationRow({ conversation, viewer, now, isSelected, onPress
 
   return (
     <InboxRow
-      label={[title, caption, preview, unreadCount && `${unreadCount} unread`]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinSpokenParts(title, caption, preview, unreadCount && `${unreadCount} unread`)}
       leading={<IconTile icon={icon} tone={tone} size={40} />}
       isRaised={unreadCount > 0}
       isSelected={isSelected}

@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { NotificationRow } from './NotificationRow';
 import { getNotificationTarget } from './notificationTarget';
+import { useReadFailureMessage } from './useReadFailureMessage';
 
 const CAPTAIN_EMPTY_MESSAGE = 'New trips, schedule changes and instructions will appear here.';
 const STAFF_EMPTY_MESSAGE = 'Notes and status changes from your captains will appear here.';
@@ -17,6 +18,7 @@ export default function InboxScreen() {
   const now = useNow();
   const { isStaff } = useSession();
   const { openDetail } = useDetailNavigation();
+  const showReadFailure = useReadFailureMessage();
 
   function openNotification(notification) {
     if (!notification.read) inbox.markRead([notification.id]);
@@ -30,7 +32,11 @@ export default function InboxScreen() {
       layout="fixed"
       actions={
         inbox.unreadCount > 0 && (
-          <Button variant="text" label="Mark all read" onPress={() => inbox.markAllRead()} />
+          <Button
+            variant="text"
+            label="Mark all read"
+            onPress={() => inbox.markAllRead().then(showReadFailure)}
+          />
         )
       }
     >

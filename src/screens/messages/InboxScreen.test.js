@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../../test/support/jest/fakeApi';
+import { createErrorResponse, failConnection } from '../../../test/support/jest/fakeApi';
 import { buildNotification, buildPage, buildTrip } from '../../../test/support/jest/records';
 import { renderScreen } from '../../../test/support/jest/render';
 import InboxScreen from './InboxScreen';
@@ -62,4 +62,13 @@ test('Mark all read covers the whole inbox, not only the loaded page', async () 
   await waitFor(() =>
     expect(fakeApi.getRequests('POST /notifications/read')[0].body).toEqual({ all: true }),
   );
+});
+
+test('Mark all read says when it fails', async () => {
+  const { fakeApi } = await renderInbox([buildNotification(trip)]);
+  fakeApi.setRoute('POST /notifications/read', failConnection);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
+
+  expect(await screen.findByText(/^Not marked as read/)).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,6 +10,12 @@ import { MessageBubble } from './MessageBubble';
 /** The list is inverted, which pins the newest message to the composer when the keyboard opens. */
 export function MessageList({ chat, viewerId, now, onOpenPhoto }) {
   const newestFirst = [...chat.messages].reverse();
+  const list = useRef(null);
+  const sendingId = newestFirst[0].sync_state === 'pending' ? newestFirst[0].id : null;
+
+  useEffect(() => {
+    if (sendingId) list.current.scrollToOffset({ offset: 0 });
+  }, [sendingId]);
 
   function renderMessage({ item: message, index }) {
     const previousMessage = newestFirst[index + 1];
@@ -33,6 +40,7 @@ export function MessageList({ chat, viewerId, now, onOpenPhoto }) {
 
   return (
     <FlatList
+      ref={list}
       inverted
       tabIndex={0}
       data={newestFirst}

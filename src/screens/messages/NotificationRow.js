@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { colors } from '../../styles/tokens';
 import { describeNotification } from '../../utils/notificationText';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, joinSpokenParts } from '../../utils/text';
 import { formatTimeAgo } from '../../utils/time';
 import { InboxRow } from './InboxRow';
 
@@ -15,7 +15,7 @@ export function NotificationRow({ notification, now, onPress }) {
 
   return (
     <InboxRow
-      label={[title, body, origin, isUnread && 'Unread'].filter(Boolean).join(', ')}
+      label={joinSpokenParts(title, body, origin, isUnread && 'Unread')}
       leading={<IconTile icon={icon} tone={tone} size={40} />}
       trailing={<View style={[styles.dot, isUnread && styles.unreadDot]} />}
       isRaised={isUnread}

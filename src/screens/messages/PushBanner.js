@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,20 +8,22 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { PressableScale } from '../../components/PressableScale';
 import { Stack } from '../../components/Stack';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { usePushDelivery } from './usePushDelivery';
 
 const BANNER_DURATION_MS = 6000;
+const MAX_FONT_SCALE = 1.4;
 
 /** Shows the latest push over the top of any screen. The inbox keeps it afterwards. */
 export function PushBanner() {
   const insets = useSafeAreaInsets();
   const [banner, setBanner] = useState(null);
   const openNotification = usePushDelivery(setBanner);
+  useAnnouncement(banner && `${banner.title}. ${banner.body}`);
 
   useEffect(() => {
     if (!banner) return undefined;
-    AccessibilityInfo.announceForAccessibility(`${banner.title}. ${banner.body}`);
     const timer = setTimeout(() => setBanner(null), BANNER_DURATION_MS);
     return () => clearTimeout(timer);
   }, [banner]);
@@ -45,12 +47,14 @@ export function PushBanner() {
         >
           <IconTile icon={banner.icon} tone={banner.tone} size={40} />
           <Stack fill gap={0}>
-            <AppText numberOfLines={2}>{banner.title}</AppText>
-            <AppText variant="bodySmall" numberOfLines={3}>
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
+              {banner.title}
+            </AppText>
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="bodySmall" numberOfLines={3}>
               {banner.body}
             </AppText>
             {banner.routeName && (
-              <AppText variant="caption" numberOfLines={1}>
+              <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" numberOfLines={1}>
                 {banner.routeName}
               </AppText>
             )}

@@ -37,3 +37,11 @@ test('in the background a system notification opens the trip', async () => {
   expect(title).toBe('Instruction from operations');
   expect(getCurrentRoute()).toMatchObject(TRIP_ROUTE);
 });
+
+test('system notifications are dismissed when the signed-in screens unmount', async () => {
+  const { services } = await receivePush({ isActive: false });
+
+  screen.unmount();
+
+  expect(services.systemNotifications.dismissAll).toHaveBeenCalled();
+});

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { requireText } from '../../utils/formRules';
 
@@ -16,13 +15,13 @@ const MAX_TEXT_LENGTH = 500;
  * `onSubmit(values)` resolves to the confirmation that is shown after the screen closes.
  */
 export function TextEntryForm({ title, caption, form, field, button, onSubmit, children }) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const showSnackbar = useSnackbar();
   const allowLeave = useDiscardGuard(Boolean(form.formState.dirtyFields.text));
   const { submit, isSubmitting, submitError } = useFormSubmit(form, async (values) => {
     showSnackbar(await onSubmit({ ...values, text: values.text.trim() }));
     allowLeave();
-    navigation.goBack();
+    leaveScreen();
   });
 
   return (

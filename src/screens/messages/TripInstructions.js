@@ -1,10 +1,12 @@
 import { Notice } from '../../components/Notice';
 import { useInbox } from '../../hooks/useInbox';
 import { describeNotification } from '../../utils/notificationText';
+import { useReadFailureMessage } from './useReadFailureMessage';
 
 /** For the captain: a trip's instructions, and its schedule changes until they are read. */
 export function TripInstructions({ tripId }) {
   const { items, markRead } = useInbox();
+  const showReadFailure = useReadFailureMessage();
 
   return items
     .filter(({ trip_id }) => trip_id === tripId)
@@ -19,7 +21,7 @@ export function TripInstructions({ tripId }) {
           title={title}
           message={body}
           actionLabel={notification.read ? undefined : 'Got it'}
-          onAction={() => markRead([notification.id])}
+          onAction={() => markRead([notification.id]).then(showReadFailure)}
         />
       );
     });

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
-import { useServices } from '../../hooks/useServices';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { api } from '../../store/api';
 
 /** Reports the newest of `messages` as read while the user can see the conversation. */
 export function useMarkConversationRead(conversationId, messages) {
-  const { appState } = useServices();
-  const isAppActive = useSyncExternalStore(appState.subscribe, appState.isActive);
+  const isAppActive = useIsAppActive();
   const isVisible = useIsFocused() && isAppActive;
   const { isOffline } = useSyncStatus();
   const [markConversationRead] = api.useMarkConversationReadMutation();

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useCallback, useEffect } from 'react';
 
 import { useInbox } from '../../hooks/useInbox';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
@@ -12,21 +12,28 @@ import { getNotificationTarget } from './notificationTarget';
  * in the background. Returns the function that opens one, which a system notification also calls.
  */
 export function usePushDelivery(showBanner) {
-  const navigation = useNavigation();
+  const navigation = use(NavigationContainerRefContext);
   const { appState, systemNotifications } = useServices();
   const { markRead } = useInbox();
 
   const openNotification = useCallback(
     ({ id, target }) => {
       markRead([id]);
-      if (target) navigation.navigate(...target);
-      else navigation.navigate('Home', { screen: 'Inbox' }, { pop: true });
+      const action = target
+        ? CommonActions.navigate(...target)
+        : CommonActions.navigate('Home', { screen: 'Inbox' }, { pop: true });
+      // Without a target the focused navigator takes it, which on a phone is a tab's hidden pane.
+      navigation.dispatch({ ...action, target: navigation.getRootState().key });
     },
     [markRead, navigation],
   );
 
   useEffect(() => {
     systemNotifications.requestPermission();
+    // The next account on this device must not find this one's notifications in the tray.
+    return () => {
+      systemNotifications.dismissAll();
+    };
   }, [systemNotifications]);
 
   useEffect(
