@@ -12,10 +12,10 @@ export function useNow() {
   const [deviceTime, setDeviceTime] = useState(Date.now);
 
   useEffect(() => {
-    const tick = () => setDeviceTime(Date.now());
-    const timer = setInterval(tick, TICK_INTERVAL_MS);
+    const updateTime = () => setDeviceTime(Date.now());
+    const timer = setInterval(updateTime, TICK_INTERVAL_MS);
     // Timers are suspended in the background.
-    const unsubscribe = appState.subscribe(tick);
+    const unsubscribe = appState.subscribe(updateTime);
     return () => {
       clearInterval(timer);
       unsubscribe();

@@ -36,7 +36,7 @@ export const startLiveUpdates = () => (dispatch, getState, extra) => {
   const session = sessions.getCurrent();
   const throttle = createKeyedThrottle();
 
-  function refetch(tags) {
+  function refetchTags(tags) {
     for (const tag of tags) {
       throttle.run(JSON.stringify(tag), THROTTLE_MS_BY_TAG[tag] ?? DEFAULT_THROTTLE_MS, () =>
         dispatch(api.util.invalidateTags([tag])),
@@ -53,17 +53,17 @@ export const startLiveUpdates = () => (dispatch, getState, extra) => {
       reportDevice(session, extra);
     },
     'events:resumed': refetchAll,
-    'trip:updated': ({ trip_id }) => refetch(getTagsOfTrip(getState(), trip_id)),
-    'room:revoked': () => refetch(['MyTrips', 'Trip', 'Conversations', 'Messages']),
-    'notification:read': () => refetch(['Notifications', 'Notices']),
-    'conversation:read': () => refetch(['Conversations']),
+    'trip:updated': ({ trip_id }) => refetchTags(getTagsOfTrip(getState(), trip_id)),
+    'room:revoked': () => refetchTags(['MyTrips', 'Trip', 'Conversations', 'Messages']),
+    'notification:read': () => refetchTags(['Notifications', 'Notices']),
+    'conversation:read': () => refetchTags(['Conversations']),
     'notification:new'(notification) {
-      refetch(['Notifications']);
+      refetchTags(['Notifications']);
       push.deliver(notification);
     },
     'message:new'(message) {
       dispatch(messageAnnounced(message));
-      refetch([getMessagesTag(message.conversation_id), 'Conversations']);
+      refetchTags([getMessagesTag(message.conversation_id), 'Conversations']);
     },
   };
   const socket = connectSocket({ apiUrl, openSocket, session, handlers });

@@ -45,7 +45,7 @@ export function OfflineBanner({ onPress }) {
   const children = (
     <>
       <Icon name={content.icon} size={18} color={color} />
-      <AppText variant="bodySmall" style={[styles.text, { color }]}>
+      <AppText variant="bodySmall" maxFontSizeMultiplier={1.3} style={[styles.text, { color }]}>
         {content.text}
       </AppText>
     </>

@@ -35,13 +35,13 @@ export function ConflictCard({ conflict, now }) {
   const { tripId, conversationId, tripSummary, error, text, at } = action;
   const canOpen = error?.status !== 404 && action.conflict?.reason !== 'scanned_after_reassignment';
 
-  function open() {
+  function openTarget() {
     if (tripId) navigation.navigate('TripDetail', { tripId });
     else navigation.navigate('Chat', { conversationId });
   }
 
   // The server has recorded a conflicting scan, but this device holds the only copy of a refusal.
-  async function dismiss() {
+  async function confirmDismissal() {
     const question = {
       title: 'Dismiss this conflict?',
       message: 'What was not saved is deleted from this device.',
@@ -69,9 +69,9 @@ export function ConflictCard({ conflict, now }) {
       {error?.code === 'version_conflict' && <ReapplyButton conflict={conflict} />}
       <Row justify="flex-end" gap="lg" wrap>
         {canOpen && (
-          <Button variant="text" label={tripId ? 'Open trip' : 'Open chat'} onPress={open} />
+          <Button variant="text" label={tripId ? 'Open trip' : 'Open chat'} onPress={openTarget} />
         )}
-        <Button variant="text" label="Dismiss" onPress={dismiss} />
+        <Button variant="text" label="Dismiss" onPress={confirmDismissal} />
       </Row>
     </Card>
   );

@@ -27,7 +27,7 @@ export function ReapplyButton({ conflict }) {
   const showSnackbar = useSnackbar();
   const [isApplying, setIsApplying] = useState(false);
 
-  async function reapply() {
+  async function reapplyChanges() {
     setIsApplying(true);
     try {
       const queuedCount = await dispatch(reapplyConflict(conflict.id));
@@ -49,7 +49,7 @@ export function ReapplyButton({ conflict }) {
       disabled={isOffline}
       disabledReason="Available when you are back online"
       isLoading={isApplying}
-      onPress={reapply}
+      onPress={reapplyChanges}
     />
   );
 }

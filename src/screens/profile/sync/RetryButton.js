@@ -11,7 +11,7 @@ export function RetryButton() {
   const showSnackbar = useSnackbar();
   const [isRetrying, setIsRetrying] = useState(false);
 
-  async function retry() {
+  async function retryUploads() {
     setIsRetrying(true);
     await store.dispatch(retryNow());
     setIsRetrying(false);
@@ -19,5 +19,5 @@ export function RetryButton() {
     showSnackbar(isOffline ? 'Still offline. Your work is safe on this device.' : 'Uploading now');
   }
 
-  return <Button label="Retry now" icon="refresh" isLoading={isRetrying} onPress={retry} />;
+  return <Button label="Retry now" icon="refresh" isLoading={isRetrying} onPress={retryUploads} />;
 }
