@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, tones } from '../styles/tokens';
+import { joinSpokenParts } from '../utils/text';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -8,24 +9,32 @@ import { Row } from './Row';
 
 export const SEAT_SIZE = sizes.touchTarget + 4;
 
-function outline({ color, tint }) {
+function getOutlinedVariant({ color, tint }) {
   return { color, style: { borderColor: color, backgroundColor: tint } };
 }
 
-function fill(color, backgroundColor) {
+function getFilledVariant(color, backgroundColor) {
   return { color, style: { borderColor: backgroundColor, backgroundColor } };
 }
 
 // Within one map each variant has its own icon, so that colour is never the only difference.
 const VARIANTS = {
-  available: { label: 'Free', ...outline(tones.success) },
-  selected: { label: 'Selected', icon: 'checkmark', ...fill(colors.onAccent, colors.accent) },
-  booked: { label: 'Booked', icon: 'person', ...fill(colors.textSecondary, colors.control) },
-  conflict: { label: 'Booked', icon: 'close', ...outline(tones.danger) },
-  boarded: { label: 'Boarded', icon: 'checkmark', ...outline(tones.success) },
-  unchecked: { label: 'Unchecked', icon: 'person', ...outline(tones.accent) },
-  no_show: { label: 'No-show', icon: 'close', ...outline(tones.danger) },
-  empty: { label: 'Free', ...fill(colors.textSecondary, colors.control) },
+  available: { label: 'Free', ...getOutlinedVariant(tones.success) },
+  selected: {
+    label: 'Selected',
+    icon: 'checkmark',
+    ...getFilledVariant(colors.onAccent, colors.accent),
+  },
+  booked: {
+    label: 'Booked',
+    icon: 'person',
+    ...getFilledVariant(colors.textSecondary, colors.control),
+  },
+  conflict: { label: 'Booked', icon: 'close', ...getOutlinedVariant(tones.danger) },
+  boarded: { label: 'Boarded', icon: 'checkmark', ...getOutlinedVariant(tones.success) },
+  unchecked: { label: 'Unchecked', icon: 'person', ...getOutlinedVariant(tones.accent) },
+  no_show: { label: 'No-show', icon: 'close', ...getOutlinedVariant(tones.danger) },
+  empty: { label: 'Free', ...getFilledVariant(colors.textSecondary, colors.control) },
 };
 
 export function Seat({ number, variant, passengerName, disabled, onPress }) {
@@ -35,7 +44,7 @@ export function Seat({ number, variant, passengerName, disabled, onPress }) {
 
   return (
     <Container
-      aria-label={[`Seat ${number}`, label.toLowerCase(), passengerName].filter(Boolean).join(', ')}
+      aria-label={joinSpokenParts(`Seat ${number}`, label.toLowerCase(), passengerName)}
       style={[styles.seat, style]}
       {...containerProps}
     >

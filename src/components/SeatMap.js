@@ -66,7 +66,7 @@ export function SeatMap({ mode, seatCount, bookings, selectedSeat, onSeatPress }
   return (
     <Card>
       <View style={styles.content}>
-        <AppText variant="bodySmall" color={isFull ? 'danger' : 'textPrimary'}>
+        <AppText variant="bodySmall" align="center" color={isFull ? 'danger' : 'textPrimary'}>
           {isFull
             ? 'The bus is full'
             : `Room for ${pluralize(remainingCapacity, 'more passenger')}`}

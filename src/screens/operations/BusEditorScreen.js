@@ -1,9 +1,11 @@
 import { useForm } from 'react-hook-form';
 
+import { getNextFieldProps } from '../../components/CredentialFields';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { api } from '../../store/api';
 import { requireText } from '../../utils/formRules';
+import { ClosePaneButton } from './editors/ClosePaneButton';
 import { ConfirmedAction } from './editors/ConfirmedAction';
 import { EditorFooter } from './editors/EditorFooter';
 import { KEEP_EDITS, MAX_NAME_LENGTH, requireInteger } from './editors/formValues';
@@ -46,6 +48,7 @@ function BusForm({ bus, companyId }) {
     <Screen
       title={bus ? 'Edit bus' : 'New bus'}
       caption={bus?.plate}
+      actions={<ClosePaneButton />}
       layout="form"
       footer={<EditorFooter submission={editor} label="Save bus" />}
     >
@@ -57,8 +60,7 @@ function BusForm({ bus, companyId }) {
         rules={requireText('Enter the plate', 20)}
         autoCapitalize="characters"
         autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('model')}
+        {...getNextFieldProps(form, 'model')}
       />
       <FormTextField
         control={form.control}
@@ -67,8 +69,7 @@ function BusForm({ bus, companyId }) {
         placeholder="Make and model"
         rules={requireText('Enter the model', MAX_NAME_LENGTH)}
         autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('seats')}
+        {...getNextFieldProps(form, 'seats')}
       />
       <FormTextField
         control={form.control}

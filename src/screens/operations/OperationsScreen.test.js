@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { createErrorResponse } from '../../../test/support/jest/fakeApi';
@@ -22,6 +22,7 @@ import { pressButton } from '../../../test/support/jest/steps';
 import OperationsScreen from './OperationsScreen';
 
 const company = buildCompany();
+const COMPANY_NAME_PATTERN = new RegExp(company.name);
 const trip = buildTrip();
 const unassignedTrip = buildTrip({
   route_name: 'Kolkata – Puri',
@@ -192,12 +193,44 @@ describe('an agent', () => {
     await waitForQuery(fakeApi, 'GET /dashboard', { company_id: company.id });
   });
 
+  test.each([
+    ['Trips', /^Kolkata – Siliguri/],
+    ['Buses', /^WB/],
+    ['Routes', /^Kolkata – Siliguri/],
+    ['Bookings', /^Meera Nair/],
+  ])('sees the company of each row under %s', async (tab, rowName) => {
+    await renderAgent();
+    await pressControl('tab', tab);
+
+    const row = await screen.findByRole('button', { name: rowName });
+    expect(await within(row).findByText(COMPANY_NAME_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('sees the name of a company beyond the first page of companies', async () => {
+    const firstPage = { items: [{ id: 'other', name: 'Coast Line' }], next_cursor: 'page-2' };
+    await renderAgent({
+      'GET /companies': ({ query }) => (query.cursor ? buildPage([company]) : firstPage),
+    });
+    await pressControl('tab', 'Buses');
+
+    expect(await screen.findByText(COMPANY_NAME_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('sees no company in the rows after filtering by one', async () => {
+    await renderAgent();
+    await pressControl('tab', 'Buses');
+    await pickOption('Company', company.name);
+
+    const row = await screen.findByRole('button', { name: /^WB/ });
+    expect(row).not.toHaveTextContent(COMPANY_NAME_PATTERN);
+  });
+
   test('reaches the pending accounts of every company in one tap', async () => {
     await renderAgent();
     await pressButton('1 to approve');
 
     expect(
-      await screen.findByLabelText(/^Arjun Das, Captain · Eastern Star Travels/),
+      await screen.findByLabelText(/^Arjun Das, Captain, Eastern Star Travels/),
     ).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Pending' })).toBeChecked();
   });

@@ -23,10 +23,10 @@ export function summarizeCompany(company) {
   return { label: company.name, caption: company.code };
 }
 
-export function summarizeTrip(trip) {
+export function summarizeTrip(trip, companyName) {
   return {
     label: trip.route_name,
-    caption: joinDetails(formatDateTime(trip.depart_at), trip.bus.plate),
+    caption: joinDetails(formatDateTime(trip.depart_at), trip.bus.plate, companyName),
   };
 }
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -49,9 +51,9 @@ export default function AccountDetailScreen({ navigation, route }) {
   return (
     <Screen title={role.label} layout="form" footer={isAgent && actionButtons}>
       <Card>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <IconTile text={getInitials(account.name)} tone={role.tone} size={64} />
-          <Stack fill gap="xs">
+          <Stack gap="xs" style={styles.identity}>
             <AppText variant="heading">{account.name}</AppText>
             <Row>
               <Pill {...ACCOUNT_STATUSES[account.status]} />
@@ -96,3 +98,7 @@ export default function AccountDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { maxWidth: '100%' },
+});

@@ -26,25 +26,27 @@ export function CompanyCodeCard({ company }) {
 
   return (
     <Card>
-      <Row gap="sm">
-        <Stack fill gap={2}>
+      <Row wrap gap="sm" justify="space-between">
+        <Stack gap={2} style={styles.codeArea}>
           <AppText variant="label">Company code</AppText>
           <AppText selectable variant="heading" color="accent" style={styles.code}>
             {company.code}
           </AppText>
         </Stack>
-        <IconButton
-          variant="tile"
-          icon="copy-outline"
-          label="Copy company code"
-          onPress={copyCode}
-        />
-        <IconButton
-          variant="tile"
-          icon="share-social-outline"
-          label="Share company code"
-          onPress={shareCode}
-        />
+        <Row gap="sm">
+          <IconButton
+            variant="tile"
+            icon="copy-outline"
+            label="Copy company code"
+            onPress={copyCode}
+          />
+          <IconButton
+            variant="tile"
+            icon="share-social-outline"
+            label="Share company code"
+            onPress={shareCode}
+          />
+        </Row>
       </Row>
       <AppText variant="caption">
         Captains and operators register with this code. Waybill support then approves them.
@@ -54,5 +56,6 @@ export function CompanyCodeCard({ company }) {
 }
 
 const styles = StyleSheet.create({
+  codeArea: { maxWidth: '100%' },
   code: { letterSpacing: 1.6 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
+import { getNextFieldProps } from '../../../components/CredentialFields';
 import { FormTextField } from '../../../components/FormTextField';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -10,6 +11,7 @@ import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useServices } from '../../../hooks/useServices';
 import { api } from '../../../store/api';
 import { requireText } from '../../../utils/formRules';
+import { ClosePaneButton } from '../editors/ClosePaneButton';
 import { EditorFooter } from '../editors/EditorFooter';
 import { MAX_NAME_LENGTH } from '../editors/formValues';
 import { CompanyCodeCard } from './CompanyCodeCard';
@@ -52,6 +54,7 @@ export default function CompanyEditorScreen({ navigation }) {
   return (
     <Screen
       title="New company"
+      actions={<ClosePaneButton />}
       layout="form"
       footer={<EditorFooter submission={submission} label="Create company" />}
     >
@@ -61,8 +64,7 @@ export default function CompanyEditorScreen({ navigation }) {
         label="Company name"
         rules={requireText('Enter the company’s name', MAX_NAME_LENGTH)}
         autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('code')}
+        {...getNextFieldProps(form, 'code')}
       />
       <FormTextField
         control={form.control}

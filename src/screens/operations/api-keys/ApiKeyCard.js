@@ -1,11 +1,10 @@
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { formatDate, formatDateTime } from '../../../utils/time';
+import { RecordSummary } from '../RecordSummary';
 
 function formatUsage({ revoked_at, last_used_at }) {
   if (revoked_at) return `Revoked ${formatDateTime(revoked_at)}`;
@@ -17,14 +16,13 @@ export function ApiKeyCard({ apiKey, onRevoke }) {
   const tone = isActive ? 'success' : 'neutral';
   return (
     <Card>
-      <Row>
-        <IconTile icon="key-outline" tone={isActive ? 'accent' : 'neutral'} />
-        <Stack fill gap={2}>
-          <AppText color={isActive ? 'textPrimary' : 'textSecondary'}>{apiKey.name}</AppText>
-          <AppText variant="caption">{`${apiKey.key_prefix}…`}</AppText>
-        </Stack>
-        <Pill label={isActive ? 'Active' : 'Revoked'} tone={tone} />
-      </Row>
+      <RecordSummary
+        tile={{ icon: 'key-outline', tone: isActive ? 'accent' : 'neutral' }}
+        label={apiKey.name}
+        labelColor={isActive ? 'textPrimary' : 'textSecondary'}
+        caption={`${apiKey.key_prefix}…`}
+        status={{ label: isActive ? 'Active' : 'Revoked', tone }}
+      />
       <Row>
         <Stack fill gap={2}>
           <AppText variant="bodySmall">{formatUsage(apiKey)}</AppText>

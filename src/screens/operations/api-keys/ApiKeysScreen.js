@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
+import { readableColumnStyle, Screen } from '../../../components/Screen';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { api } from '../../../store/api';
-import { sizes } from '../../../styles/tokens';
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { ClosePaneButton } from '../editors/ClosePaneButton';
 import { ApiKeyCard } from './ApiKeyCard';
 import { CreatedApiKeySheet } from './CreatedApiKeySheet';
 import { NewApiKeySheet } from './NewApiKeySheet';
@@ -44,8 +43,9 @@ export default function ApiKeysScreen() {
     <Screen
       title="Marketplace keys"
       caption="API keys for the sites that sell your seats"
+      actions={<ClosePaneButton />}
       layout="fixed"
-      contentStyle={styles.content}
+      contentStyle={readableColumnStyle}
       footer={<Button icon="add" label="New key" onPress={() => setIsCreating(true)} />}
     >
       <PagedList
@@ -70,7 +70,3 @@ export default function ApiKeysScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
-});

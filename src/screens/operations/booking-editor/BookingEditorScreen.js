@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../../components/FormTextField';
@@ -8,6 +8,7 @@ import { useServices } from '../../../hooks/useServices';
 import { api } from '../../../store/api';
 import { requireText } from '../../../utils/formRules';
 import { getRemainingCapacity } from '../../../utils/seats';
+import { ClosePaneButton } from '../editors/ClosePaneButton';
 import { ConfirmedAction } from '../editors/ConfirmedAction';
 import { EditorFooter } from '../editors/EditorFooter';
 import { getChangedValues, KEEP_EDITS, MAX_NAME_LENGTH } from '../editors/formValues';
@@ -63,7 +64,6 @@ function getDisabledReason(trip, booking, otherBookings) {
 }
 
 function BookingForm({ trip, bookings, booking, initialSeat }) {
-  const navigation = useNavigation();
   const { random } = useServices();
   const [createBooking] = api.useCreateBookingMutation();
   const [updateBooking] = api.useUpdateBookingMutation();
@@ -96,7 +96,7 @@ function BookingForm({ trip, bookings, booking, initialSeat }) {
     if (booking) return { message: 'Booking saved' };
     return {
       message: `Seat ${values.seat} booked`,
-      navigate: () => navigation.replace('Ticket', { bookingId: recordId }),
+      stackAction: StackActions.replace('Ticket', { bookingId: recordId }),
     };
   });
 
@@ -114,6 +114,7 @@ function BookingForm({ trip, bookings, booking, initialSeat }) {
     <Screen
       title={booking ? 'Edit booking' : 'New booking'}
       caption={describeTrip(trip)}
+      actions={<ClosePaneButton />}
       layout="form"
       footer={
         <EditorFooter

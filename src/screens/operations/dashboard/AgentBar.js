@@ -33,7 +33,12 @@ export function AgentBar({ company, onCompanyChange, onCreateCompany, onShowPend
         style={[styles.control, styles.shrinkable]}
       >
         <Icon name="business-outline" size={18} color="accent" />
-        <AppText variant="bodySmall" numberOfLines={1} style={styles.shrinkable}>
+        <AppText
+          variant="bodySmall"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.shrinkable}
+        >
           {companyName}
         </AppText>
         <Icon name="chevron-down" size={16} color="textSecondary" />

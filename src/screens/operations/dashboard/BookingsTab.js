@@ -2,6 +2,7 @@ import { BOOKING_STATES } from '../../../utils/labels';
 import { joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { RecordList } from './RecordList';
+import { useCompanyNames } from './useCompanyNames';
 
 function toBookingCard(booking) {
   const state = BOOKING_STATES[booking.state];
@@ -14,6 +15,7 @@ function toBookingCard(booking) {
 }
 
 export function BookingsTab({ companyId, onCreate }) {
+  const companyNames = useCompanyNames(companyId);
   return (
     <RecordList
       endpointName="listBookings"
@@ -26,7 +28,10 @@ export function BookingsTab({ companyId, onCreate }) {
         actionLabel: 'Add a booking',
         onAction: () => onCreate('booking'),
       }}
-      toCard={toBookingCard}
+      toCard={(booking) => ({
+        ...toBookingCard(booking),
+        companyName: companyNames.get(booking.trip.company_id),
+      })}
       toDetail={(booking) => ['Ticket', { bookingId: booking.id }]}
       getOpenId={(params) => params.bookingId}
     />

@@ -1,6 +1,5 @@
 import { FilterChips } from '../../../components/FilterChips';
 import { ACCOUNT_STATUSES, ROLES } from '../../../utils/labels';
-import { joinDetails } from '../../../utils/text';
 import { CompanyCodeCard } from '../accounts/CompanyCodeCard';
 import { getInitials } from '../accounts/getInitials';
 import { RecordList } from './RecordList';
@@ -16,7 +15,8 @@ export function CaptainsTab({ company, companyId, accountStatus, onAccountStatus
     return {
       tile: { text: getInitials(account.name), tone: role.tone },
       label: account.name,
-      caption: joinDetails(role.label, !company && account.company?.name),
+      caption: role.label,
+      companyName: company ? undefined : account.company?.name,
       status: ACCOUNT_STATUSES[account.status],
     };
   }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -15,6 +15,12 @@ export function DayBar({ day, onChange, onSearch }) {
   const { DateTimePicker } = useServices();
   const [pickerDate, setPickerDate] = useState(null);
 
+  function stepDay(dayCount) {
+    const newDay = day.add(dayCount, 'day');
+    onChange(newDay);
+    AccessibilityInfo.announceForAccessibility(formatDate(newDay));
+  }
+
   function confirmDate(date) {
     setPickerDate(null);
     onChange(date);
@@ -23,26 +29,18 @@ export function DayBar({ day, onChange, onSearch }) {
   return (
     <Row gap="sm">
       <Row gap={0} style={styles.stepper}>
-        <IconButton
-          icon="chevron-back"
-          label="Previous day"
-          onPress={() => onChange(day.subtract(1, 'day'))}
-        />
+        <IconButton icon="chevron-back" label="Previous day" onPress={() => stepDay(-1)} />
         <PressableScale
           aria-label={`Choose a day: ${formatDate(day)}`}
           onPress={() => setPickerDate(day.toDate())}
           style={styles.date}
         >
           <Icon name="calendar-outline" size={18} color="textSecondary" />
-          <AppText aria-live="polite" align="center" style={styles.dateText}>
+          <AppText align="center" maxFontSizeMultiplier={1.4} style={styles.dateText}>
             {formatDate(day)}
           </AppText>
         </PressableScale>
-        <IconButton
-          icon="chevron-forward"
-          label="Next day"
-          onPress={() => onChange(day.add(1, 'day'))}
-        />
+        <IconButton icon="chevron-forward" label="Next day" onPress={() => stepDay(1)} />
       </Row>
       <IconButton variant="tile" icon="search-outline" label="Search trips" onPress={onSearch} />
       {pickerDate && (

@@ -1,15 +1,14 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { spacing } from '../../../styles/tokens';
-
-const MIN_FIGURE_WIDTH = 96;
 
 /** `dashboard` is undefined until it has loaded. */
 export function DayFigures({ dashboard, dayLabel }) {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const figures = [
     { label: dayLabel, count: dashboard?.trip_count, color: 'textPrimary' },
     { label: 'On the road', count: dashboard?.running_count, color: 'info' },
@@ -24,7 +23,7 @@ export function DayFigures({ dashboard, dayLabel }) {
           accessible
           role="group"
           aria-label={`${label}: ${count ?? 'not loaded'}`}
-          style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}
+          style={hasLargeText ? styles.fullWidthFigure : styles.figure}
         >
           <AppText variant="title" color={count ? color : 'textMuted'} isTabular>
             {count ?? '–'}
@@ -37,5 +36,11 @@ export function DayFigures({ dashboard, dayLabel }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, gap: 0, padding: spacing.md, paddingRight: spacing.xs },
+  figure: { flexGrow: 1, flexBasis: 96, gap: 0, padding: spacing.md, paddingRight: spacing.xs },
+  fullWidthFigure: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+  },
 });

@@ -22,6 +22,7 @@ import { DayBar } from './DayBar';
 import { DayFigures } from './DayFigures';
 import { SetupGuide } from './SetupGuide';
 import { buildTripRows } from './tripRows';
+import { useCompanyNames } from './useCompanyNames';
 import { useDayTrips } from './useDayTrips';
 
 export function TripsTab({ companyId, onCreate }) {
@@ -35,6 +36,7 @@ export function TripsTab({ companyId, onCreate }) {
   const isToday = day.isSame(now, 'day');
   const dayLabel = formatRelativeDay(day, now);
   const { dashboard, attentionTrips, list } = useDayTrips({ companyId, day, isToday, search });
+  const companyNames = useCompanyNames(companyId);
   const needsSetup = dashboard?.has_trips === false;
 
   const rows = buildTripRows({
@@ -55,6 +57,7 @@ export function TripsTab({ companyId, onCreate }) {
         isStaff
         trip={item.trip}
         now={now}
+        companyName={companyNames.get(item.trip.company_id)}
         isHighlighted={item.id === detailParams?.tripId}
         onPress={() => openDetail('TripDetail', { tripId: item.id })}
       />

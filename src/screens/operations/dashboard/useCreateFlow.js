@@ -8,6 +8,7 @@ import { RecordPickerSheet } from '../RecordPickerSheet';
 import { summarizeTrip } from '../recordSummaries';
 import { CompanyPickerSheet } from './CompanyPickerSheet';
 import { CreateMenu } from './CreateMenu';
+import { useCompanyNames } from './useCompanyNames';
 
 const TARGETS = {
   trip: { screen: 'TripEditor', needsCompany: true },
@@ -21,12 +22,16 @@ const TARGETS = {
 function TripPickerSheet({ companyId, onCreateTrip, ...sheetProps }) {
   const now = useNow();
   const [from] = useState(() => dayjs(now).toISOString());
+  const companyNames = useCompanyNames(companyId);
   return (
     <RecordPickerSheet
       title="Which trip?"
       endpointName="listTrips"
       args={{ companyId, from, includeOpen: true }}
-      toOption={(trip) => ({ ...summarizeTrip(trip), disabled: isOver(trip.status) })}
+      toOption={(trip) => ({
+        ...summarizeTrip(trip, companyNames.get(trip.company_id)),
+        disabled: isOver(trip.status),
+      })}
       emptyState={{
         icon: 'calendar-outline',
         title: 'No upcoming trips',

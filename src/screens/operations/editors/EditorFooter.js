@@ -1,6 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
-import { Notice } from '../../../components/Notice';
+import { FooterNotice } from './FooterNotice';
 import { SaveButton } from './SaveButton';
 
 /**
@@ -14,16 +12,9 @@ export function EditorFooter({ submission, error, warning, ...buttonProps }) {
   return (
     <>
       {message ? (
-        <ScrollView tabIndex={0} style={styles.message}>
-          <Notice tone={errorMessage ? 'danger' : 'accent'} message={message} />
-        </ScrollView>
+        <FooterNotice tone={errorMessage ? 'danger' : 'accent'} message={message} />
       ) : null}
       <SaveButton onPress={submit} isLoading={isSubmitting} {...buttonProps} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // A refusal can name many bookings, and must not push the form off the screen.
-  message: { maxHeight: 136 },
-});

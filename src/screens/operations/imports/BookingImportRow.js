@@ -1,10 +1,7 @@
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
 import { joinDetails, pluralize } from '../../../utils/text';
+import { RecordSummary } from '../RecordSummary';
 import { BOOKING_ACTIONS } from './bookingActions';
 import { FIELD_LABELS, getRowErrorMessage } from './importMessages';
 
@@ -21,18 +18,13 @@ export function BookingImportRow({ row }) {
 
   return (
     <Card accessible>
-      <Row>
-        <IconTile text={String(row.seat ?? '–')} tone={tone} size={44} />
-        <Stack fill gap={2}>
-          <AppText color={row.passenger_name ? 'textPrimary' : 'textMuted'} numberOfLines={2}>
-            {row.passenger_name || 'No name'}
-          </AppText>
-          <AppText variant="caption" numberOfLines={2}>
-            {joinDetails(`Row ${row.row}`, row.external_reference)}
-          </AppText>
-        </Stack>
-        <Pill label={label} tone={tone} />
-      </Row>
+      <RecordSummary
+        tile={{ text: String(row.seat ?? '–'), tone, size: 44 }}
+        label={row.passenger_name || 'No name'}
+        labelColor={row.passenger_name ? 'textPrimary' : 'textMuted'}
+        caption={joinDetails(`Row ${row.row}`, row.external_reference)}
+        status={{ label, tone }}
+      />
       {row.error ? (
         <AppText variant="bodySmall" color="danger">
           {getRowErrorMessage(row.error)}

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
 import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
+import { readableColumnStyle, Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { api } from '../../../store/api';
-import { sizes, spacing } from '../../../styles/tokens';
-import { joinDetails, pluralize } from '../../../utils/text';
-import { formatDateTime } from '../../../utils/time';
+import { spacing } from '../../../styles/tokens';
+import { pluralize } from '../../../utils/text';
+import { FooterNotice } from '../editors/FooterNotice';
 import { SaveButton } from '../editors/SaveButton';
+import { describeTrip } from '../recordSummaries';
 import { groupRowsByAction, isChange } from './bookingActions';
 import { BookingImportRow } from './BookingImportRow';
 import { ALL_ACTIONS, BookingImportSummary } from './BookingImportSummary';
@@ -108,7 +108,7 @@ export default function BookingImportScreen({ route }) {
   );
   const footer = (
     <>
-      {applyError && <Notice tone="danger" message={getFileErrorMessage(applyError)} />}
+      {applyError && <FooterNotice tone="danger" message={getFileErrorMessage(applyError)} />}
       <MainAction
         importFile={importFile}
         rows={rows}
@@ -121,9 +121,9 @@ export default function BookingImportScreen({ route }) {
   return (
     <Screen
       title="Import bookings"
-      caption={trip && joinDetails(trip.route_name, formatDateTime(trip.depart_at))}
+      caption={trip && describeTrip(trip)}
       layout="fixed"
-      contentStyle={styles.content}
+      contentStyle={readableColumnStyle}
       footer={footer}
     >
       <PagedList
@@ -138,6 +138,5 @@ export default function BookingImportScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
   header: { marginBottom: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { FilterChips } from '../../../components/FilterChips';
 import { Notice } from '../../../components/Notice';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { pluralize } from '../../../utils/text';
 import { BOOKING_ACTIONS } from './bookingActions';
 
@@ -7,6 +8,7 @@ export const ALL_ACTIONS = 'all';
 
 /** The count of each action in `groups`, as chips that filter the list. */
 export function BookingImportSummary({ groups, filter, onFilterChange }) {
+  const hasLargeText = useHasLargeText();
   const refusedCount = groups.find((group) => group.action === 'refuse')?.rows.length;
   const isUpToDate = groups.every((group) => group.action === 'unchanged');
   const rowCount = groups.reduce((sum, group) => sum + group.rows.length, 0);
@@ -31,7 +33,7 @@ export function BookingImportSummary({ groups, filter, onFilterChange }) {
         <Notice tone="success" title="Up to date" message="The trip already matches this file." />
       )}
       <FilterChips
-        wrap
+        wrap={!hasLargeText}
         label="Show rows"
         options={options}
         value={filter}

@@ -1,32 +1,32 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
+import { spacing } from '../../../styles/tokens';
 
 /** A small sample file. Each of `columns` is a header followed by its values. */
 export function ExampleTable({ columns }) {
   return (
     <Card title="For example">
-      <Row justify="space-between" align="flex-start">
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
         {columns.map(([header, ...values]) => (
-          <Stack key={header} gap="sm" style={styles.column}>
-            <AppText variant="bodySmall" color="accent" numberOfLines={1}>
+          <Stack key={header} gap="sm">
+            <AppText variant="bodySmall" color="accent">
               {header}
             </AppText>
             {values.map((value, index) => (
-              <AppText key={index} variant="bodySmall" numberOfLines={1} isTabular>
+              <AppText key={index} variant="bodySmall" isTabular>
                 {value}
               </AppText>
             ))}
           </Stack>
         ))}
-      </Row>
+      </ScrollView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexShrink: 1 },
+  table: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
 });

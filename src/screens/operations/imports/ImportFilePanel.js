@@ -1,7 +1,10 @@
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
 import { SkeletonList } from '../../../components/SkeletonList';
+import { Stack } from '../../../components/Stack';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { getFileErrorMessage } from './importMessages';
 import { ReadingSettings } from './ReadingSettings';
 import { SourcePicker } from './SourcePicker';
@@ -13,19 +16,34 @@ function isRetryable(error) {
   return error.status !== undefined && !FILE_FAULT_STATUSES.includes(error.status);
 }
 
+function FileRow({ name, caption, onChange }) {
+  const hasLargeText = useHasLargeText();
+  const changeButton = (
+    <Button variant="text" label="Change" aria-label="Change file" onPress={onChange} />
+  );
+  return (
+    <Stack gap={0}>
+      <ListRow
+        icon="document-text-outline"
+        title={name}
+        caption={caption}
+        trailing={hasLargeText ? null : changeButton}
+      />
+      {hasLargeText && <Row>{changeButton}</Row>}
+    </Stack>
+  );
+}
+
 /** The part that both importers share: the file, the choices on how to read it, and its error. */
 export function ImportFilePanel({ importFile, fieldNames }) {
   const { file, preview, error, isLoading, chooseFile, changeChoices, reload } = importFile;
   return (
     <>
       {file && (
-        <ListRow
-          icon="document-text-outline"
-          title={file.name}
+        <FileRow
+          name={file.name}
           caption={isLoading ? 'Reading…' : FORMAT_LABELS[preview?.format]}
-          trailing={
-            <Button variant="text" label="Change" aria-label="Change file" onPress={chooseFile} />
-          }
+          onChange={chooseFile}
         />
       )}
       {preview && (

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
 import { joinDetails } from '../../../utils/text';
 import { describeUnusedColumns, getReadingSettings, getSelectedLabel } from './readingOptions';
 import { SettingPicker } from './SettingPicker';
@@ -23,14 +22,6 @@ export function ReadingSettings({ preview, fieldNames, onChange }) {
     joinDetails(...fileSettings.map(getSelectedLabel)),
     describeUnusedColumns(preview),
   ];
-  const renderPicker = (setting, style) => (
-    <SettingPicker
-      key={setting.name}
-      setting={setting}
-      onSelect={(value) => onChange({ [setting.name]: value })}
-      style={style}
-    />
-  );
 
   return (
     <>
@@ -59,16 +50,16 @@ export function ReadingSettings({ preview, fieldNames, onChange }) {
         />
       )}
       {isExpanded && (
-        <Row wrap gap="sm" align="flex-start">
-          {columnSettings.map((setting) => renderPicker(setting, styles.halfWidth))}
-          {fileSettings.map((setting) => renderPicker(setting, styles.fullWidth))}
-        </Row>
+        <Stack gap="sm">
+          {[...columnSettings, ...fileSettings].map((setting) => (
+            <SettingPicker
+              key={setting.name}
+              setting={setting}
+              onSelect={(value) => onChange({ [setting.name]: value })}
+            />
+          ))}
+        </Stack>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  halfWidth: { flexGrow: 1, flexBasis: '40%' },
-  fullWidth: { width: '100%' },
-});

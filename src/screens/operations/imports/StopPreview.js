@@ -7,12 +7,19 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Stack } from '../../../components/Stack';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { spacing } from '../../../styles/tokens';
 import { joinDetails, joinList, pluralize } from '../../../utils/text';
 import { getRowErrorMessage } from './importMessages';
 
 function StopRow({ stop, position, errors, showsRowNumber }) {
+  const hasLargeText = useHasLargeText();
   const hasErrors = errors.length > 0;
+  const offset = (
+    <AppText variant="bodySmall" color={hasErrors ? 'danger' : 'accent'} isTabular>
+      {stop.offset_min === null ? '–' : `${stop.offset_min} min`}
+    </AppText>
+  );
   return (
     <Row accessible>
       <IconTile text={String(position)} tone={hasErrors ? 'danger' : 'neutral'} size={40} />
@@ -20,6 +27,7 @@ function StopRow({ stop, position, errors, showsRowNumber }) {
         <AppText color={stop.name ? 'textPrimary' : 'textMuted'}>
           {stop.name || 'Unnamed stop'}
         </AppText>
+        {hasLargeText && offset}
         {stop.lat !== null && (
           <AppText variant="caption" isTabular>
             {`${stop.lat.toFixed(5)}, ${stop.lon.toFixed(5)}`}
@@ -31,9 +39,7 @@ function StopRow({ stop, position, errors, showsRowNumber }) {
           </AppText>
         ))}
       </Stack>
-      <AppText variant="bodySmall" color={hasErrors ? 'danger' : 'accent'} isTabular>
-        {stop.offset_min === null ? '–' : `${stop.offset_min} min`}
-      </AppText>
+      {!hasLargeText && offset}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { joinList, pluralize } from '../../../utils/text';
 
 export const MAX_FILE_MEGABYTES = 20;
 
@@ -64,11 +65,16 @@ const FILE_MESSAGES = {
     column
       ? `The ${column} column of ${file_name} is missing or unreadable.`
       : `This zip is not a complete GTFS feed: it has no ${file_name}.`,
+  import_unknown_source: () => 'That sheet or trip is not in the file. Choose the file again.',
+  import_missing_columns: ({ columns }) =>
+    `Choose the column for ${joinList(columns.map((column) => FIELD_LABELS[column]))} first.`,
+  import_rows_refused: ({ rows }) =>
+    `Nothing was imported: ${pluralize(rows.length, 'row')} refused. Correct the file, then choose it again.`,
   import_preview_outdated: () =>
     'The trip’s bookings changed in the meantime. Check the list again, then import.',
 };
 
-const quote = (value) => `“${value}”`;
+const quoteValue = (value) => `“${value}”`;
 
 const ROW_MESSAGES = {
   extra_cells: () => 'More values than the header has columns. Look for a stray separator.',
@@ -76,17 +82,17 @@ const ROW_MESSAGES = {
   total_row: () => 'This looks like a total. Remove it in the editor if it is not a stop.',
   missing_time: () => 'No time',
   missing_first_time: () => 'No readable time, so the other stops’ minutes cannot be worked out',
-  invalid_time: ({ value }) => `${quote(value)} is not a time`,
+  invalid_time: ({ value }) => `${quoteValue(value)} is not a time`,
   decreasing_time: ({ value }) => `${value} is earlier than the stop before`,
-  invalid_coordinates: ({ value }) => `${quote(value)} is not a latitude and longitude`,
+  invalid_coordinates: ({ value }) => `${quoteValue(value)} is not a latitude and longitude`,
   missing_value: ({ field }) => `${FIELD_LABELS[field]} is empty`,
-  invalid_value: ({ field, value }) => `${FIELD_LABELS[field]} cannot be ${quote(value)}`,
+  invalid_value: ({ field, value }) => `${FIELD_LABELS[field]} cannot be ${quoteValue(value)}`,
   damaged_value: ({ field, value }) =>
-    `A spreadsheet turned ${FIELD_LABELS[field]} into ${quote(value)}. Enter it again as text.`,
-  unknown_status: ({ value }) => `Status ${quote(value)} is neither confirmed nor cancelled`,
-  unknown_stop: ({ value }) => `${quote(value)} is not a stop on this trip`,
+    `A spreadsheet turned ${FIELD_LABELS[field]} into ${quoteValue(value)}. Enter it again as text.`,
+  unknown_status: ({ value }) => `Status ${quoteValue(value)} is neither confirmed nor cancelled`,
+  unknown_stop: ({ value }) => `${quoteValue(value)} is not a stop on this trip`,
   ambiguous_stop: ({ value }) =>
-    `The trip stops at ${quote(value)} more than once. Give the stop’s number instead.`,
+    `The trip stops at ${quoteValue(value)} more than once. Give the stop’s number instead.`,
   duplicate_reference: ({ first_row }) => `Same reference as row ${first_row}`,
   reference_on_other_trip: () => 'This reference belongs to a booking on another trip',
   booking_cancelled: () => 'This booking was cancelled. Use a new reference to book again.',

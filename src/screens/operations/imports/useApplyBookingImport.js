@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useConfirm } from '../../../hooks/useConfirm';
+import { useLeaveScreen } from '../../../hooks/useLeaveScreen';
 import { useSnackbar } from '../../../hooks/useSnackbar';
 import { api } from '../../../store/api';
 import { pluralize } from '../../../utils/text';
@@ -9,7 +9,7 @@ import { formatImportResult } from './bookingActions';
 
 /** Applies the previewed file to the trip, and leaves the screen when it succeeds. */
 export function useApplyBookingImport(tripId, importFile) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const [importBookings, { isLoading }] = api.useImportBookingsMutation();
@@ -38,7 +38,7 @@ export function useApplyBookingImport(tripId, importFile) {
       const body = await createFormData({ digest: preview.digest });
       const { rows } = await importBookings({ tripId, body }).unwrap();
       showSnackbar(formatImportResult(rows));
-      if (navigation.isFocused()) navigation.goBack();
+      leaveScreen();
     } catch (error) {
       setFailure({ file, error });
       if (error.code === 'import_preview_outdated') reload();

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '../../../components/FormTextField';
-import { Screen } from '../../../components/Screen';
+import { readableColumnStyle, Screen } from '../../../components/Screen';
 import { api } from '../../../store/api';
-import { sizes } from '../../../styles/tokens';
 import { requireText } from '../../../utils/formRules';
+import { ClosePaneButton } from '../editors/ClosePaneButton';
 import { ConfirmedAction } from '../editors/ConfirmedAction';
 import { EditorFooter } from '../editors/EditorFooter';
 import { MAX_NAME_LENGTH } from '../editors/formValues';
@@ -65,8 +64,9 @@ function RouteForm({ route, companyId }) {
     <Screen
       title={route ? 'Edit route' : 'New route'}
       caption={route?.name}
+      actions={<ClosePaneButton />}
       layout="fixed"
-      contentStyle={styles.content}
+      contentStyle={readableColumnStyle}
       footer={
         <EditorFooter
           submission={editor}
@@ -109,7 +109,3 @@ function RouteForm({ route, companyId }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
-});

@@ -7,23 +7,30 @@ import { IconTile } from '../../../components/IconTile';
 import { PressableScale } from '../../../components/PressableScale';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { colors, radii, spacing } from '../../../styles/tokens';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, joinSpokenParts } from '../../../utils/text';
 import { describeOffset } from './stopRules';
 
 export function StopRow({ stop, index, isLast, error, onEdit, onMove }) {
+  const hasLargeText = useHasLargeText();
   const caption = joinDetails(
     describeOffset(stop.offset_min),
     stop.lat !== null && `${stop.lat.toFixed(3)},\u00a0${stop.lon.toFixed(3)}`,
   );
 
   return (
-    <Row gap={0} style={[styles.row, error && styles.invalid]}>
+    <Row
+      wrap={hasLargeText}
+      gap={0}
+      justify="flex-end"
+      style={[styles.row, error && styles.invalid]}
+    >
       <PressableScale
-        aria-label={[`Stop ${index + 1}`, stop.name, caption, error].filter(Boolean).join(', ')}
+        aria-label={joinSpokenParts(`Stop ${index + 1}`, stop.name, caption, error)}
         pressedScale={0.98}
         onPress={() => onEdit(index)}
-        style={styles.summary}
+        style={[styles.summary, hasLargeText ? styles.summaryAbove : styles.summaryBeside]}
       >
         <IconTile text={index + 1} tone={error ? 'danger' : 'accent'} size={40} />
         <Stack fill gap={2}>
@@ -57,11 +64,12 @@ const styles = StyleSheet.create({
   },
   invalid: { borderColor: colors.danger },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
   },
+  summaryBeside: { flex: 1 },
+  summaryAbove: { width: '100%', paddingRight: spacing.md, paddingBottom: 0 },
 });

@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Platform, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { getNextFieldProps } from '../../../components/CredentialFields';
 import { FormTextField } from '../../../components/FormTextField';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
@@ -40,7 +41,7 @@ function CoordinateField({ limit, pairedName, ...fieldProps }) {
  * receives the index that the user chose, which is below `positionCount`.
  */
 export function StopSheet({ stop, index, positionCount, onSave, onRemove, onDismiss }) {
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     defaultValues: {
       name: stop?.name ?? '',
       offset: String(stop?.offset_min ?? (index === 0 ? 0 : '')),
@@ -49,6 +50,7 @@ export function StopSheet({ stop, index, positionCount, onSave, onRemove, onDism
       lon: String(stop?.lon ?? ''),
     },
   });
+  const { control, formState, handleSubmit } = form;
   const offsetText = useWatch({ control, name: 'offset' });
   const dismiss = useGuardedDismiss(formState.isDirty, onDismiss);
 
@@ -75,8 +77,7 @@ export function StopSheet({ stop, index, positionCount, onSave, onRemove, onDism
         label="Stop name"
         rules={requireText('Enter the stop’s name', MAX_NAME_LENGTH)}
         autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('offset')}
+        {...getNextFieldProps(form, 'offset')}
       />
       <FormTextField
         control={control}

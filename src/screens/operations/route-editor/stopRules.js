@@ -2,7 +2,7 @@ import { joinList } from '../../../utils/text';
 import { formatDuration } from '../../../utils/time';
 import { MAX_NAME_LENGTH } from '../editors/formValues';
 
-export const MIN_STOP_COUNT = 2;
+const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 200;
 export const MAX_OFFSET_MINUTES = 7 * 24 * 60;
 

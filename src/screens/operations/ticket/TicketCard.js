@@ -64,18 +64,20 @@ export function TicketCard({ booking, trip, isValid }) {
         </Svg>
       </View>
       <Stack gap="lg" style={styles.details}>
-        <Row align="flex-start">
-          <Stack fill gap={0}>
+        <Stack gap={0}>
+          <Row wrap gap="xs" justify="space-between">
             <AppText variant="caption">Passenger</AppText>
-            <AppText variant="heading">{booking.passenger_name}</AppText>
-          </Stack>
-          <Stack gap={0} align="flex-end">
             <AppText variant="caption">{pluralize(booking.ticket_count, 'ticket')}</AppText>
+          </Row>
+          <Row wrap gap="xs" justify="space-between">
+            <AppText variant="heading" style={styles.passengerName}>
+              {booking.passenger_name}
+            </AppText>
             <AppText variant="heading" color="accent">
               Seat {booking.seat}
             </AppText>
-          </Stack>
-        </Row>
+          </Row>
+        </Stack>
         <StopTimeline stops={getTicketStops(booking, trip)} />
       </Stack>
     </Card>
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
   bookingCode: { letterSpacing: 5 },
   code: { alignSelf: 'center', borderRadius: radii.input, overflow: 'hidden' },
+  passengerName: { maxWidth: '100%' },
   details: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

@@ -40,12 +40,12 @@ export default function RepeatTripScreen({ route }) {
 
 function getUntilDates(trip, now) {
   const maximum = dayjs(now).add(MAX_DAYS_AHEAD, 'day');
-  const clamp = (date) => (date.isAfter(maximum) ? maximum : date).toDate();
+  const clampDate = (date) => (date.isAfter(maximum) ? maximum : date).toDate();
   const start = dayjs(Math.max(now, Date.parse(trip.depart_at)));
   return {
-    minimumDate: clamp(start),
+    minimumDate: clampDate(start),
     maximumDate: maximum.toDate(),
-    initialDate: clamp(start.add(DEFAULT_WEEK_COUNT, 'week')),
+    initialDate: clampDate(start.add(DEFAULT_WEEK_COUNT, 'week')),
   };
 }
 

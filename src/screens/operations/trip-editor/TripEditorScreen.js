@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { api } from '../../../store/api';
 import { getErrorMessage } from '../../../utils/errorMessages';
+import { ClosePaneButton } from '../editors/ClosePaneButton';
 import { ConfirmedAction } from '../editors/ConfirmedAction';
 import { EditorFooter } from '../editors/EditorFooter';
 import { getChangedValues, KEEP_EDITS } from '../editors/formValues';
@@ -36,7 +37,6 @@ export default function TripEditorScreen({ route }) {
 }
 
 function TripForm({ trip, companyId, reloadTrip }) {
-  const navigation = useNavigation();
   const [createTrip] = api.useCreateTripMutation();
   const [updateTrip] = api.useUpdateTripMutation();
   const [deleteTrip] = api.useDeleteTripMutation();
@@ -67,7 +67,7 @@ function TripForm({ trip, companyId, reloadTrip }) {
     if (trip) return { message: 'Trip saved' };
     return {
       message: 'Trip created',
-      navigate: () => navigation.replace('TripDetail', { tripId: savedTrip.id }),
+      stackAction: StackActions.replace('TripDetail', { tripId: savedTrip.id }),
     };
   });
 
@@ -79,15 +79,16 @@ function TripForm({ trip, companyId, reloadTrip }) {
 
   async function removeTrip() {
     await deleteTrip({ tripId: trip.id }).unwrap();
-    editor.close({ message: 'Trip deleted', navigate: navigation.popToTop });
+    editor.close({ message: 'Trip deleted', stackAction: StackActions.popToTop() });
   }
 
-  const wasChangedElsewhere = trip?.version !== openedVersion && !editor.isSubmitting;
+  const wasChangedElsewhere = trip?.version !== openedVersion && !isClosed && !editor.isSubmitting;
 
   return (
     <Screen
       title={trip ? 'Edit trip' : 'New trip'}
       caption={trip && describeTrip(trip)}
+      actions={<ClosePaneButton />}
       layout="form"
       footer={
         <EditorFooter
