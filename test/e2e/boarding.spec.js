@@ -1,5 +1,6 @@
 import { expect, test } from '../support/e2e';
-import { getButton, getScanResult, openScanner, openTrip } from '../support/e2e/captainScreens';
+import { getScanResult, openScanner } from '../support/e2e/scanner';
+import { getButton, openTrip, pressButton } from '../support/e2e/steps';
 
 // Longer than the gap after which the scanner counts a code as presented again.
 const FRAME_EXIT_MS = 3000;
@@ -15,15 +16,16 @@ async function getValidations(company, trip) {
 test('a QR code in the camera feed boards its passenger', async ({ company, openApp }) => {
   const trip = await company.createTrip({ departsInMinutes: 30 });
   const booking = await company.createBooking(trip, { seat: 21, passenger_name: 'Farhan Ali' });
-  const { page, camera } = await openApp(company.captain);
-  await openScanner(page);
+  const device = await openApp(company.captain);
+  const { camera } = device;
+  await openScanner(device);
 
   await camera.showQrCode(booking.qr_payload);
 
-  await expect(getScanResult(page)).toHaveText(/Valid.*Farhan Ali.*Seat21/);
-  await expect(getScanResult(page)).toHaveCSS('background-color', 'rgb(52, 201, 126)');
-  await getButton(page, 'Passenger list, 1 of 1 boarded').click();
-  await expect(getButton(page, /^Seat 21, Farhan Ali, Boarded/)).toBeVisible();
+  await expect(getScanResult(device)).toHaveText(/Valid.*Farhan Ali.*Seat21/);
+  await expect(getScanResult(device)).toHaveCSS('background-color', 'rgb(52, 201, 126)');
+  await pressButton(device, 'Passenger list, 1 of 1 boarded');
+  await expect(getButton(device, /^Seat 21, Farhan Ali, Boarded/)).toBeVisible();
   await expect.poll(() => getBookingState(company, booking)).toBe('boarded');
 });
 
@@ -33,10 +35,11 @@ test('a ticket held in the frame counts once, and shown again is already used', 
 }) => {
   const trip = await company.createTrip();
   const booking = await company.createBooking(trip);
-  const { page, camera, getStandInCalls } = await openApp(company.captain);
-  await openScanner(page);
+  const device = await openApp(company.captain);
+  const { page, camera, getStandInCalls } = device;
+  await openScanner(device);
   await camera.showQrCode(booking.qr_payload);
-  await expect(getScanResult(page)).toContainText('Valid');
+  await expect(getScanResult(device)).toContainText('Valid');
   await page.waitForTimeout(FRAME_EXIT_MS);
   expect(await getStandInCalls('playValid')).toHaveLength(1);
   expect(await getStandInCalls('playRejected')).toHaveLength(0);
@@ -50,38 +53,40 @@ test('a ticket held in the frame counts once, and shown again is already used', 
     (time) => new Date(time).toTimeString().slice(0, 5),
     firstScan.at,
   );
-  await expect(getScanResult(page)).toHaveText(
+  await expect(getScanResult(device)).toHaveText(
     new RegExp(`Already used.*First scanned at.*${firstScanTime}`),
   );
-  await expect(getScanResult(page)).toHaveCSS('background-color', 'rgb(198, 47, 47)');
+  await expect(getScanResult(device)).toHaveCSS('background-color', 'rgb(198, 47, 47)');
 });
 
 test('a ticket of another trip is rejected and left unchanged', async ({ company, openApp }) => {
   await company.createTrip();
   const otherTrip = await company.createTrip({ captain: null, depart_at: '2031-05-17T10:00:00Z' });
   const booking = await company.createBooking(otherTrip);
-  const { page, camera } = await openApp(company.captain);
-  await openScanner(page);
+  const device = await openApp(company.captain);
+  const { camera } = device;
+  await openScanner(device);
 
   await camera.showQrCode(booking.qr_payload);
 
-  await expect(getScanResult(page)).toHaveText(/Wrong trip.*Sat 17 May/);
-  await expect(getScanResult(page)).not.toContainText(booking.passenger_name);
+  await expect(getScanResult(device)).toHaveText(/Wrong trip.*Sat 17 May/);
+  await expect(getScanResult(device)).not.toContainText(booking.passenger_name);
   expect(await getBookingState(company, booking)).toBe('unchecked');
 });
 
 test('with the camera denied, a typed booking ID validates', async ({ company, openApp }) => {
   const booking = await company.createBooking(await company.createTrip());
-  const { page } = await openApp(company.captain, { cameraPermission: 'denied' });
-  await openScanner(page);
+  const device = await openApp(company.captain, { cameraPermission: 'denied' });
+  const { page } = device;
+  await openScanner(device);
   await expect(page.getByText('Waybill needs the camera to read QR codes.')).toBeVisible();
-  await expect(getButton(page, 'Settings')).toBeVisible();
+  await expect(getButton(device, 'Settings')).toBeVisible();
 
   const code = booking.booking_code.toLowerCase();
   await page.getByLabel('Enter booking ID').fill(` ${code.slice(0, 4)}-${code.slice(4)}`);
-  await getButton(page, 'Check').click();
+  await pressButton(device, 'Check');
 
-  await expect(getScanResult(page)).toHaveText(/Valid.*Meera Nair/);
+  await expect(getScanResult(device)).toHaveText(/Valid.*Meera Nair/);
   await expect.poll(() => getBookingState(company, booking)).toBe('boarded');
 });
 
@@ -90,17 +95,18 @@ test('the camera is off behind the passenger list and scans again after it', asy
   openApp,
 }) => {
   const [first, second] = await company.createBookings(await company.createTrip(), 2);
-  const { page, camera } = await openApp(company.captain);
-  await openScanner(page);
+  const device = await openApp(company.captain);
+  const { camera } = device;
+  await openScanner(device);
   await camera.showQrCode(first.qr_payload);
-  await expect(getScanResult(page)).toContainText(first.passenger_name);
+  await expect(getScanResult(device)).toContainText(first.passenger_name);
 
-  await getButton(page, /^Passenger list/).click();
+  await pressButton(device, /^Passenger list/);
   await expect.poll(camera.isOn).toBe(false);
   await camera.showQrCode(second.qr_payload);
-  await getButton(page, 'Back').click();
+  await pressButton(device, 'Back');
 
-  await expect(getScanResult(page)).toHaveText(new RegExp(`Valid.*${second.passenger_name}`));
+  await expect(getScanResult(device)).toHaveText(new RegExp(`Valid.*${second.passenger_name}`));
 });
 
 test('a scan whose response is lost stays valid, with one row and no conflict', async ({
@@ -109,17 +115,18 @@ test('a scan whose response is lost stays valid, with one row and no conflict', 
 }) => {
   const trip = await company.createTrip();
   const booking = await company.createBooking(trip);
-  const { page, camera, network } = await openApp(company.captain);
-  await openScanner(page);
+  const device = await openApp(company.captain);
+  const { camera, network } = device;
+  await openScanner(device);
 
   network.setMode('losing_responses');
   await camera.showQrCode(booking.qr_payload);
-  await expect(getScanResult(page)).toHaveText(/Valid.*Offline-validated/);
+  await expect(getScanResult(device)).toHaveText(/Valid.*Offline-validated/);
   await camera.clear();
   await expect.poll(() => getBookingState(company, booking)).toBe('boarded');
   network.setMode('online');
 
-  await expect(getScanResult(page)).toHaveText(/Valid.*Synced/, { timeout: 45_000 });
+  await expect(getScanResult(device)).toHaveText(/Valid.*Synced/, { timeout: 45_000 });
   expect(await getValidations(company, trip)).toMatchObject([
     { result: 'valid', conflict_reason: null, undone_at: null },
   ]);
@@ -130,33 +137,33 @@ test('a boarding from the list and its undo appear in the scan history', async (
   openApp,
 }) => {
   await company.createBooking(await company.createTrip({ departsInMinutes: -5 }));
-  const { page } = await openApp(company.captain);
-  await openTrip(page);
-  await getButton(page, 'Passengers').click();
+  const device = await openApp(company.captain);
+  await openTrip(device);
+  await pressButton(device, 'Passengers');
 
-  await getButton(page, /Meera Nair, Unchecked/).click();
-  await getButton(page, 'Board').click();
-  await getButton(page, /Meera Nair, Boarded/).click();
-  await getButton(page, 'Undo boarding').click();
-  await expect(getButton(page, /Meera Nair, Unchecked/)).toBeVisible();
+  await pressButton(device, /Meera Nair, Unchecked/);
+  await pressButton(device, 'Board');
+  await pressButton(device, /Meera Nair, Boarded/);
+  await pressButton(device, 'Undo boarding');
+  await expect(getButton(device, /Meera Nair, Unchecked/)).toBeVisible();
 
-  const { page: operatorPage } = await openApp(company.operator);
-  await openTrip(operatorPage);
-  await getButton(operatorPage, /^Scan history/).click();
-  await expect(operatorPage.getByText(/^Undone .* Arjun Das$/)).toBeVisible();
+  const operator = await openApp(company.operator);
+  await openTrip(operator);
+  await pressButton(operator, /^Scan history/);
+  await expect(operator.page.getByText(/^Undone .* Arjun Das$/)).toBeVisible();
 });
 
 test('a long press after departure marks a no-show', async ({ company, openApp }) => {
   const trip = await company.createTrip();
   const booking = await company.createBooking(trip);
   await company.setTripStatus(trip, 'departed');
-  const { page } = await openApp(company.captain);
-  await openTrip(page);
-  await getButton(page, 'Passengers').click();
+  const device = await openApp(company.captain);
+  await openTrip(device);
+  await pressButton(device, 'Passengers');
 
-  await getButton(page, /Meera Nair, Unchecked/).click({ delay: 1000 });
-  await getButton(page, 'Mark as no-show').click();
+  await getButton(device, /Meera Nair, Unchecked/).click({ delay: 1000 });
+  await pressButton(device, 'Mark as no-show');
 
-  await expect(getButton(page, /Meera Nair, No-show/)).toBeVisible();
+  await expect(getButton(device, /Meera Nair, No-show/)).toBeVisible();
   await expect.poll(() => getBookingState(company, booking)).toBe('no_show');
 });

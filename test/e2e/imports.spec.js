@@ -1,6 +1,5 @@
 import { requestJson } from '../support/apiClient';
 import { expect, test } from '../support/e2e';
-import { getButton, getScanResult, openScanner } from '../support/e2e/captainScreens';
 import {
   buildCsvFile,
   chooseFile,
@@ -10,10 +9,18 @@ import {
   openBookingImport,
   openStopImport,
 } from '../support/e2e/imports';
-import { confirm, fillField, getText, pickOption, press } from '../support/e2e/operations';
+import { getScanResult, openScanner } from '../support/e2e/scanner';
+import {
+  confirmDialog,
+  fillField,
+  getButton,
+  getText,
+  pickOption,
+  pressButton,
+} from '../support/e2e/steps';
 
 async function saveRouteAndExpectStops(device, company, expectedStops) {
-  await press(device, 'Save route');
+  await pressButton(device, 'Save route');
   const getStops = async () => {
     const { items } = await company.operator.request('GET', '/routes');
     return items[0]?.stops.map((stop) => [stop.name, stop.offset_min]);
@@ -38,10 +45,10 @@ test('a Windows CSV file with unknown headers and a missing time becomes a route
   await pickOption(device, 'Stop name', 'paragem');
   await pickOption(device, 'Time', 'saída');
   await expect(getText(device, 'Row 4 · No time')).toBeVisible();
-  await press(device, 'Use 3 stops');
-  await press(device, /^Stop 2,/);
+  await pressButton(device, 'Use 3 stops');
+  await pressButton(device, /^Stop 2,/);
   await fillField(device, 'Minutes from departure', '20');
-  await press(device, 'Update stop');
+  await pressButton(device, 'Update stop');
 
   await saveRouteAndExpectStops(device, company, [
     ['São Bento', 0],
@@ -59,7 +66,7 @@ test('a sheet of a workbook becomes a route that runs past midnight', async ({
 
   await chooseFile(device, getImportFilePath('timetable.xlsx'));
   await pickOption(device, 'Sheet', 'Outbound');
-  await press(device, 'Use 3 stops');
+  await pressButton(device, 'Use 3 stops');
 
   await saveRouteAndExpectStops(device, company, [
     ['Esplanade', 0],
@@ -74,7 +81,7 @@ test('a trip of a GTFS feed becomes a route', async ({ company, openApp }) => {
 
   await chooseFile(device, getImportFilePath('feed.zip'));
   await pickOption(device, 'Trip', '23:30');
-  await press(device, 'Use 2 stops');
+  await pressButton(device, 'Use 2 stops');
 
   await saveRouteAndExpectStops(device, company, [
     ['Harbour', 0],
@@ -90,17 +97,17 @@ test('a booking file is imported once, and a later one moves and cancels', async
   const device = await openApp(company.operator);
   await openBookingImport(device);
   await chooseFile(device, getImportFilePath('bookings.xlsx'));
-  await press(device, 'Import 2 bookings');
+  await pressButton(device, 'Import 2 bookings');
   await expect(getText(device, 'Bookings imported: 2 added')).toBeVisible();
 
-  await press(device, 'Import bookings');
+  await pressButton(device, 'Import bookings');
   await chooseFile(device, getImportFilePath('bookings.xlsx'));
   await expect(getText(device, 'Up to date')).toBeVisible();
 
   const changes = ['Reference;Seat;Status', '88001;9;', '88002;;Cancelled'];
   await chooseFile(device, buildCsvFile('changes.csv', changes));
-  await press(device, 'Import 2 bookings');
-  await confirm(device, 'Import');
+  await pressButton(device, 'Import 2 bookings');
+  await confirmDialog(device, 'Import');
 
   await expect
     .poll(() => getBookings(company, trip))
@@ -120,7 +127,7 @@ test('a marketplace books with a new key, and the captain scans the ticket', asy
   await openApiKeys(operator);
   const token = await createApiKey(operator, 'SeatFinder');
   const captain = await openApp(company.captain);
-  await openScanner(captain.page);
+  await openScanner(captain);
 
   const listTrips = () => requestJson(server.url, 'GET', '/marketplace/trips', { token });
   const [trip] = (await listTrips()).items;
@@ -129,12 +136,12 @@ test('a marketplace books with a new key, and the captain scans the ticket', asy
     token,
     body,
   });
-  await expect(getButton(captain.page, 'Passenger list, 0 of 1 boarded')).toBeVisible();
+  await expect(getButton(captain, 'Passenger list, 0 of 1 boarded')).toBeVisible();
   await captain.camera.showQrCode(booking.qr_payload);
-  await expect(getScanResult(captain.page)).toHaveText(/Valid.*Asha Rao.*Seat4/);
+  await expect(getScanResult(captain)).toHaveText(/Valid.*Asha Rao.*Seat4/);
 
-  await press(operator, 'Revoke SeatFinder');
-  await confirm(operator, 'Revoke key');
+  await pressButton(operator, 'Revoke SeatFinder');
+  await confirmDialog(operator, 'Revoke key');
   await expect(getText(operator, 'Key revoked')).toBeVisible();
   await expect(listTrips()).rejects.toMatchObject({ status: 401 });
 });

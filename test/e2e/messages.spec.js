@@ -1,24 +1,17 @@
 import QRCode from 'qrcode';
 
 import { expect, test } from '../support/e2e';
-
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTrip({ page }, trip) {
-  return page.getByRole('button', { name: new RegExp(`^${trip.route_name}`) }).click();
-}
+import { fillField, getTripCard, openTab, openTrip, pressButton } from '../support/e2e/steps';
 
 async function openTripChat(openApp, account, trip) {
   const device = await openApp(account);
-  await openTrip(device, trip);
+  await openTrip(device, trip.route_name);
   await pressButton(device, 'Chat');
   return device;
 }
 
 async function sendMessage(device, text) {
-  await device.page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await fillField(device, 'Message', text);
   await pressButton(device, 'Send');
 }
 
@@ -31,15 +24,13 @@ test("a captain's delay note notifies the operator and shows on the dashboard", 
   const operator = await openApp(company.operator);
   const captain = await openApp(company.captain);
 
-  await openTrip(captain, trip);
+  await openTrip(captain);
   await pressButton(captain, 'Add note');
-  await captain.page.getByRole('textbox', { name: 'Note' }).fill('25 min at the toll plaza');
+  await fillField(captain, 'Note', '25 min at the toll plaza');
   await pressButton(captain, 'Post note');
 
   await expect(operator.page.getByTestId('push-banner')).toContainText('Delay note from');
-  await expect(
-    operator.page.getByRole('button', { name: new RegExp(`^${trip.route_name}`) }),
-  ).toContainText('25 min at the toll plaza');
+  await expect(getTripCard(operator)).toContainText('25 min at the toll plaza');
 });
 
 test('the operator sees when the captain has read an instruction', async ({ company, openApp }) => {
@@ -47,13 +38,13 @@ test('the operator sees when the captain has read an instruction', async ({ comp
   const captain = await openApp(company.captain);
   const operator = await openApp(company.operator);
 
-  await openTrip(operator, trip);
+  await openTrip(operator);
   await pressButton(operator, 'Send instruction');
-  await operator.page.getByRole('textbox', { name: 'Instruction' }).fill('Use bay 6 tonight.');
+  await fillField(operator, 'Instruction', 'Use bay 6 tonight.');
   await pressButton(operator, 'Send instruction');
   await expect(operator.page.getByText(/^Not seen yet ·/)).toBeVisible();
 
-  await captain.page.getByRole('tab', { name: /^Inbox/ }).click();
+  await openTab(captain, 'Inbox');
   await captain.page.getByRole('button', { name: /Use bay 6 tonight.*Unread/ }).click();
 
   await expect(operator.page.getByText(/^Seen at \d\d:\d\d/)).toBeVisible();
@@ -119,7 +110,7 @@ test.describe('support', () => {
   test("an agent answers a captain's request", async ({ company, seed, openApp }) => {
     const captain = await openApp(company.captain);
     const agent = await openApp(await seed.getAgent());
-    await captain.page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(captain, 'Chat');
     await captain.page.getByRole('button', { name: /^Waybill support/ }).click();
     await sendMessage(captain, 'My camera is broken');
 

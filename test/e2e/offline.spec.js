@@ -1,15 +1,8 @@
 import { expect, test } from '../support/e2e';
-import {
-  checkBookingCode,
-  getButton,
-  getScanResult,
-  openScanner,
-  openTrip,
-} from '../support/e2e/captainScreens';
 import { advanceTripToArrived, getBanner, openCachedApp } from '../support/e2e/offline';
+import { checkBookingCode, getScanResult, openScanner } from '../support/e2e/scanner';
+import { fillField, getTripCard, openTrip, pressButton } from '../support/e2e/steps';
 import { addMinutes } from '../support/sampleValues';
-
-const getTripCard = (page, trip) => page.getByRole('button', { name: `${trip.route_name},` });
 
 test('offline scans show as offline-validated, then synced, and reach the dashboard', async ({
   company,
@@ -21,21 +14,21 @@ test('offline scans show as offline-validated, then synced, and reach the dashbo
   const device = await openCachedApp(openApp, company.captain);
   const { page } = device;
   await device.goOffline();
-  await openScanner(page);
+  await openScanner(device);
 
   for (const booking of bookings.slice(0, 2)) {
     await device.camera.showQrCode(booking.qr_payload);
-    await expect(getScanResult(page)).toContainText(booking.passenger_name);
-    await expect(getScanResult(page)).toContainText('Offline-validated');
+    await expect(getScanResult(device)).toContainText(booking.passenger_name);
+    await expect(getScanResult(device)).toContainText('Offline-validated');
   }
-  await expect(getBanner(page)).toHaveText(/Offline · 2 scans waiting to upload/);
+  await expect(getBanner(device)).toHaveText(/Offline · 2 scans waiting to upload/);
   await page.getByRole('button', { name: /^Passenger list/ }).click();
   await expect(page.getByRole('button', { name: 'Boarded, Offline-validated' })).toHaveCount(2);
   await device.goOnline();
 
   await expect(page.getByRole('button', { name: 'Boarded, Synced' })).toHaveCount(2);
-  await expect(getBanner(page)).toBeHidden();
-  await expect(getTripCard(operator.page, trip)).toContainText('2 / 3 boarded');
+  await expect(getBanner(device)).toBeHidden();
+  await expect(getTripCard(operator)).toContainText('2 / 3 boarded');
 });
 
 test('a whole trip without signal reaches the server with its real times', async ({
@@ -51,16 +44,16 @@ test('a whole trip without signal reaches the server with its real times', async
   await device.start();
 
   const startTime = Date.now();
-  await openScanner(page);
-  for (const booking of bookings) await checkBookingCode(page, booking.booking_code);
+  await openScanner(device);
+  for (const booking of bookings) await checkBookingCode(device, booking.booking_code);
   await expect(page.getByRole('button', { name: '90 of 90 boarded' }).last()).toBeVisible();
   await device.start();
-  await openTrip(page);
-  await getButton(page, 'Add note').click();
-  await page.getByRole('textbox', { name: 'Note' }).fill('Fog on the highway');
-  await getButton(page, 'Post note').click();
-  await advanceTripToArrived(page);
-  await expect(getBanner(page)).toHaveText(/94 items waiting/);
+  await openTrip(device);
+  await pressButton(device, 'Add note');
+  await fillField(device, 'Note', 'Fog on the highway');
+  await pressButton(device, 'Post note');
+  await advanceTripToArrived(device);
+  await expect(getBanner(device)).toHaveText(/94 items waiting/);
   const endTime = Date.now();
   await device.goOnline();
 
@@ -78,7 +71,7 @@ test('a whole trip without signal reaches the server with its real times', async
   ].map(Date.parse);
   const allTimes = [startTime, ...times, endTime];
   expect(allTimes).toEqual([...allTimes].sort((a, b) => a - b));
-  await expect(getBanner(page)).toBeHidden();
+  await expect(getBanner(device)).toBeHidden();
 });
 
 test('status changes that an edit overtook can be applied again from Sync', async ({
@@ -89,14 +82,14 @@ test('status changes that an edit overtook can be applied again from Sync', asyn
   const device = await openCachedApp(openApp, company.captain);
   const { page } = device;
   await device.goOffline();
-  await openTrip(page);
-  await advanceTripToArrived(page);
+  await openTrip(device);
+  await advanceTripToArrived(device);
   const changes = { version: trip.version, arrive_at: addMinutes(trip.arrive_at, 15) };
   await company.operator.request('PATCH', `/trips/${trip.id}`, changes);
 
   await device.goOnline();
   await page.getByRole('button', { name: '1 sync conflict to check' }).click();
-  await getButton(page, 'Apply 3 changes again').click();
+  await pressButton(device, 'Apply 3 changes again');
 
   await expect(page.getByText('Synced', { exact: true })).toHaveCount(4);
   expect((await company.operator.request('GET', `/trips/${trip.id}`)).status).toBe('arrived');

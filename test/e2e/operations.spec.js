@@ -1,65 +1,73 @@
 import { expect, test } from '../support/e2e';
 import {
-  confirm,
   fillBooking,
   fillBus,
-  fillField,
   fillRoute,
   fillTrip,
-  getByRole,
-  getText,
   openCreateMenuItem,
-  pickOption,
-  press,
   toPickerText,
 } from '../support/e2e/operations';
+import { getScanResult } from '../support/e2e/scanner';
+import {
+  confirmDialog,
+  fillField,
+  getButton,
+  getByRole,
+  getText,
+  openTab,
+  openTrip,
+  pickOption,
+  pressButton,
+  pressRadio,
+} from '../support/e2e/steps';
 import { addMinutes, ROUTE_NAME, ROUTE_STOPS } from '../support/sampleValues';
 import { PASSWORD } from '../support/seed';
 
 const TRIP_CARD = new RegExp(`^${ROUTE_NAME}`);
 const PLATE = 'WB 19 K 4821';
 const MINUTES_PER_DAY = 24 * 60;
+const TABLET_VIEWPORT = { width: 1180, height: 820 };
 
 /** Follows the dashboard's guide from no data to the detail of a trip in 30 minutes. */
 async function setUpFirstTrip(device, captainName) {
-  await press(device, 'Add a bus');
+  await pressButton(device, 'Add a bus');
   await fillBus(device, PLATE, 40);
-  await press(device, 'Save bus');
-  await press(device, 'Add a route');
+  await pressButton(device, 'Save bus');
+  await pressButton(device, 'Add a route');
   await fillRoute(device, ROUTE_NAME, ROUTE_STOPS);
-  await press(device, 'Save route');
-  await press(device, 'Schedule a trip');
+  await pressButton(device, 'Save route');
+  await pressButton(device, 'Schedule a trip');
   const departAt = addMinutes(Date.now(), 30);
   await fillTrip(device, { routeName: ROUTE_NAME, plate: PLATE, captainName, departAt });
-  await press(device, 'Create trip');
+  await pressButton(device, 'Create trip');
 }
 
 async function register(device, { name, email, role, companyCode }) {
-  await press(device, 'Create account');
+  await pressButton(device, 'Create account');
   await fillField(device, 'Name', name);
   await fillField(device, 'Email', email);
   await device.page
     .getByLabel('Password', { exact: true })
     .filter({ visible: true })
     .fill(PASSWORD);
-  await press(device, role, 'radio');
+  await pressRadio(device, role);
   await fillField(device, 'Company code', companyCode);
-  await press(device, 'Create account');
+  await pressButton(device, 'Create account');
   await expect(getText(device, 'Awaiting approval')).toBeVisible();
 }
 
 async function approveAccount(agentDevice, name) {
-  await press(agentDevice, 'Captains', 'tab');
-  await press(agentDevice, new RegExp(`^${name},.*Pending`));
-  await press(agentDevice, 'Approve');
-  await confirm(agentDevice, 'Approve');
-  await expect(getByRole(agentDevice, 'button', 'Suspend')).toBeVisible();
-  await press(agentDevice, 'Back');
+  await openTab(agentDevice, 'Captains');
+  await pressButton(agentDevice, new RegExp(`^${name},.*Pending`));
+  await pressButton(agentDevice, 'Approve');
+  await confirmDialog(agentDevice, 'Approve');
+  await expect(getButton(agentDevice, 'Suspend')).toBeVisible();
+  await pressButton(agentDevice, 'Back');
 }
 
 async function openTripEditor(device) {
-  await press(device, TRIP_CARD);
-  await press(device, 'Edit trip');
+  await openTrip(device);
+  await pressButton(device, 'Edit trip');
 }
 
 /** A dashboard trip must overlap the local day, whatever the time of the run. */
@@ -80,9 +88,9 @@ test('a new captain waits for an agent’s approval', async ({ company, seed, op
   expect(tripRequests).toEqual([]);
 
   const agent = await openApp(await seed.getAgent());
-  await press(agent, /to approve$/);
+  await pressButton(agent, /to approve$/);
   await approveAccount(agent, 'Imran Sheikh');
-  await press(captain, 'Refresh');
+  await pressButton(captain, 'Refresh');
 
   await expect(getText(captain, 'No trips assigned yet')).toBeVisible();
 });
@@ -98,9 +106,7 @@ test('an operator with no data assigns a trip, and the captain gets a push', asy
 
   await expect(getText(captain, 'New trip assigned')).toBeVisible();
   await expect(getByRole(captain, 'heading', /^(Today|Upcoming)$/)).toBeVisible();
-  await expect(
-    getByRole(captain, 'button', new RegExp(`^${ROUTE_NAME}.*${PLATE}.*Scheduled`)),
-  ).toBeVisible();
+  await expect(getButton(captain, new RegExp(`^${ROUTE_NAME}.*${PLATE}.*Scheduled`))).toBeVisible();
 });
 
 test('a cancellation reaches the captain’s open trip as a push and a red banner', async ({
@@ -109,18 +115,18 @@ test('a cancellation reaches the captain’s open trip as a push and a red banne
 }) => {
   await createCurrentTrip(company);
   const captain = await openApp(company.captain);
-  await press(captain, TRIP_CARD);
+  await openTrip(captain);
   const operator = await openApp(company.operator);
 
   await openTripEditor(operator);
-  await press(operator, 'Cancel trip');
+  await pressButton(operator, 'Cancel trip');
   await fillField(operator, 'Reason', 'Road closed');
-  await press(operator, 'Cancel trip');
+  await pressButton(operator, 'Cancel trip');
 
   await expect(captain.page.getByText(/Reason: Road closed/)).toBeVisible();
   await expect(getText(captain, 'Road closed')).toBeVisible();
   for (const name of ['Passengers', 'Scan tickets', 'Add note', 'Chat', 'Departed']) {
-    await expect(getByRole(captain, 'button', name)).toBeDisabled();
+    await expect(getButton(captain, name)).toBeDisabled();
   }
 });
 
@@ -130,9 +136,9 @@ test('a second booking for seat 5 is blocked', async ({ company, openApp }) => {
   const operator = await openApp(company.operator);
 
   await openCreateMenuItem(operator, 'New booking');
-  await press(operator, TRIP_CARD, 'radio');
+  await pressRadio(operator, TRIP_CARD);
   await fillBooking(operator, 'Sofia Álvarez', 5);
-  await press(operator, 'Book seat 5');
+  await pressButton(operator, 'Book seat 5');
 
   await expect(getText(operator, 'Seat 5 already booked')).toBeVisible();
   const { bookings } = await company.operator.request('GET', `/trips/${trip.id}/manifest`);
@@ -150,14 +156,14 @@ test('an edit merges with a colleague’s change after a stale version', async (
   await pickOption(operator, 'Bus', spareBus.plate);
 
   const releaseSave = await operator.holdRequests('PATCH', `/trips/${trip.id}`);
-  await press(operator, 'Save trip');
+  await pressButton(operator, 'Save trip');
   await company.operator.request('PATCH', `/trips/${trip.id}`, {
     version: trip.version,
     captain_id: null,
   });
   releaseSave();
   await expect(getText(operator, 'Trip was changed by operations')).toBeVisible();
-  await press(operator, 'Save trip');
+  await pressButton(operator, 'Save trip');
 
   await expect(getText(operator, 'Trip saved')).toBeVisible();
   expect(await company.operator.request('GET', `/trips/${trip.id}`)).toMatchObject({
@@ -170,17 +176,17 @@ test('a trip is repeated on every day of the next week', async ({ company, openA
   const trip = await createCurrentTrip(company);
   const captain = await openApp(company.captain);
   const operator = await openApp(company.operator);
-  await press(operator, TRIP_CARD);
-  await press(operator, /Repeat trip/);
+  await openTrip(operator);
+  await pressButton(operator, /Repeat trip/);
 
   for (let count = 0; count < 6; count += 1) {
     await operator.page.getByRole('checkbox', { checked: false }).first().click();
   }
-  await press(operator, /^Until:/);
+  await pressButton(operator, /^Until:/);
   await operator.pickDateTime(
     toPickerText(addMinutes(trip.depart_at, 7 * MINUTES_PER_DAY)).slice(0, 10),
   );
-  await press(operator, 'Create 7 trips');
+  await pressButton(operator, 'Create 7 trips');
 
   await expect(getText(operator, '7 trips created')).toBeVisible();
   await expect(getText(captain, '7 new trips assigned')).toBeVisible();
@@ -193,18 +199,18 @@ test('a trip is repeated on every day of the next week', async ({ company, openA
 test('a captain scans the ticket that was shared as a PDF', async ({ company, openApp, page }) => {
   await company.createBooking(await company.createTrip(), { passenger_name: 'Sofia Álvarez' });
   const operator = await openApp(company.operator);
-  await press(operator, 'Bookings', 'tab');
-  await press(operator, /^Sofia Álvarez/);
-  await press(operator, 'Share ticket');
+  await openTab(operator, 'Bookings');
+  await pressButton(operator, /^Sofia Álvarez/);
+  await pressButton(operator, 'Share ticket');
   await expect.poll(() => operator.getStandInCalls('sharePdf')).toHaveLength(1);
   const [{ html }] = await operator.getStandInCalls('sharePdf');
   await page.setContent(html);
 
   const captain = await openApp(company.captain);
-  await press(captain, 'Scan tickets');
+  await pressButton(captain, 'Scan tickets');
   await captain.camera.showPng(await page.locator('main').screenshot());
 
-  await expect(captain.page.getByTestId('scan-result')).toContainText(/Valid.*Sofia Álvarez/s);
+  await expect(getScanResult(captain)).toContainText(/Valid.*Sofia Álvarez/s);
 });
 
 test('on a tablet, opening another record asks before discarding an edit', async ({
@@ -212,16 +218,28 @@ test('on a tablet, opening another record asks before discarding an edit', async
   openApp,
 }) => {
   const [firstBus, secondBus] = [await company.createBus(), await company.createBus()];
-  const operator = await openApp(company.operator, { viewport: { width: 1180, height: 820 } });
-  await press(operator, 'Buses', 'tab');
-  await press(operator, new RegExp(`^${firstBus.plate}`));
+  const operator = await openApp(company.operator, { viewport: TABLET_VIEWPORT });
+  await openTab(operator, 'Buses');
+  await pressButton(operator, new RegExp(`^${firstBus.plate}`));
   await fillField(operator, 'Seats', '45');
 
-  await press(operator, new RegExp(`^${secondBus.plate}`));
-  await confirm(operator, 'Discard');
+  await pressButton(operator, new RegExp(`^${secondBus.plate}`));
+  await confirmDialog(operator, 'Discard');
 
   await expect(getByRole(operator, 'textbox', 'Plate')).toHaveValue(secondBus.plate);
   await expect(getByRole(operator, 'textbox', 'Seats')).toHaveValue('40');
+});
+
+test('on a tablet, an editor closes after confirming the discard', async ({ company, openApp }) => {
+  const operator = await openApp(company.operator, { viewport: TABLET_VIEWPORT });
+  await openCreateMenuItem(operator, 'New bus');
+  await fillField(operator, 'Seats', '45');
+
+  await pressButton(operator, 'Close panel');
+  await confirmDialog(operator, 'Discard');
+
+  await expect(getText(operator, 'Choose an item from the list to see it here')).toBeVisible();
+  await expect(getButton(operator, 'Save bus')).toBeHidden();
 });
 
 test.describe('from an empty database', () => {
@@ -240,11 +258,11 @@ test.describe('from an empty database', () => {
       PASSWORD,
     );
     const agent = await openApp({ email, password: PASSWORD });
-    await press(agent, 'Create a company');
+    await pressButton(agent, 'Create a company');
     await fillField(agent, 'Company name', 'Hill Line');
     await fillField(agent, 'Company code', 'hill');
-    await press(agent, 'Create company');
-    await press(agent, 'Done');
+    await pressButton(agent, 'Create company');
+    await pressButton(agent, 'Done');
 
     const operator = await openApp(null);
     const captain = await openApp(null);
@@ -262,21 +280,19 @@ test.describe('from an empty database', () => {
     });
     await approveAccount(agent, 'Priya Sharma');
     await approveAccount(agent, 'Arjun Das');
-    await press(operator, 'Refresh');
-    await press(captain, 'Refresh');
+    await pressButton(operator, 'Refresh');
+    await pressButton(captain, 'Refresh');
 
     await setUpFirstTrip(operator, 'Arjun Das');
-    await press(operator, 'New booking');
+    await pressButton(operator, 'New booking');
     await fillBooking(operator, 'Sofia Álvarez', 14);
-    await press(operator, 'Book seat 14');
+    await pressButton(operator, 'Book seat 14');
     const qrCode = await getByRole(operator, 'img', 'Ticket QR code').screenshot();
 
-    await press(captain, 'Scan tickets');
+    await pressButton(captain, 'Scan tickets');
     await captain.camera.showPng(qrCode);
 
-    await expect(captain.page.getByTestId('scan-result')).toContainText(
-      /Valid.*Sofia Álvarez.*14/s,
-    );
+    await expect(getScanResult(captain)).toContainText(/Valid.*Sofia Álvarez.*14/s);
     await expect(operator.page.getByText(/^Boarded \w{3} \d/)).toBeVisible();
   });
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/e2e';
-import { getButton, openTrip } from '../support/e2e/captainScreens';
+import { getButton, openTrip, pressButton } from '../support/e2e/steps';
 import { addMinutes } from '../support/sampleValues';
 
 const STATUS_BUTTONS = /^(Departed|In progress|Arrived)$/;
@@ -9,11 +9,12 @@ test('only Departed is offered, and it unlocks 60 minutes before departure', asy
   openApp,
 }) => {
   const trip = await company.createTrip({ departsInMinutes: 90 });
-  const { page } = await openApp(company.captain);
-  await openTrip(page);
+  const device = await openApp(company.captain);
+  const { page } = device;
+  await openTrip(device);
 
-  await expect(getButton(page, STATUS_BUTTONS)).toHaveAccessibleName('Departed');
-  await expect(getButton(page, 'Departed')).toBeDisabled();
+  await expect(getButton(device, STATUS_BUTTONS)).toHaveAccessibleName('Departed');
+  await expect(getButton(device, 'Departed')).toBeDisabled();
   await expect(page.getByText('60 minutes before departure')).toBeVisible();
 
   // The limit passes a few seconds after this edit, with no further event from the server.
@@ -21,20 +22,21 @@ test('only Departed is offered, and it unlocks 60 minutes before departure', asy
     version: trip.version,
     depart_at: addMinutes(Date.now(), 60.1),
   });
-  await expect(getButton(page, 'Departed')).toBeEnabled({ timeout: 30_000 });
+  await expect(getButton(device, 'Departed')).toBeEnabled({ timeout: 30_000 });
 });
 
 test('a captain moves a trip through to arrived', async ({ company, openApp }) => {
   const trip = await company.createTrip();
   await company.createBooking(trip, { ticket_count: 2 });
-  const { page } = await openApp(company.captain);
-  await openTrip(page);
+  const device = await openApp(company.captain);
+  const { page } = device;
+  await openTrip(device);
 
-  for (const name of ['Departed', 'In progress', 'Arrived']) await getButton(page, name).click();
+  for (const name of ['Departed', 'In progress', 'Arrived']) await pressButton(device, name);
   await expect(page.getByText('2 passengers are still unchecked')).toBeVisible();
-  await getButton(page, 'Mark as arrived').click();
+  await pressButton(device, 'Mark as arrived');
 
-  await expect(getButton(page, STATUS_BUTTONS)).toHaveCount(0);
+  await expect(getButton(device, STATUS_BUTTONS)).toHaveCount(0);
   await expect
     .poll(() => company.operator.request('GET', `/trips/${trip.id}`))
     .toMatchObject({ status: 'arrived' });
@@ -42,12 +44,12 @@ test('a captain moves a trip through to arrived', async ({ company, openApp }) =
 
 test('a double tap advances the status once', async ({ company, openApp }) => {
   const trip = await company.createTrip();
-  const { page } = await openApp(company.captain);
-  await openTrip(page);
+  const device = await openApp(company.captain);
+  await openTrip(device);
 
-  await getButton(page, 'Departed').dblclick({ delay: 80 });
+  await getButton(device, 'Departed').dblclick({ delay: 80 });
 
-  await expect(getButton(page, 'In progress')).toBeEnabled();
+  await expect(getButton(device, 'In progress')).toBeEnabled();
   expect(await company.operator.request('GET', `/trips/${trip.id}`)).toMatchObject({
     status: 'departed',
   });
@@ -56,8 +58,9 @@ test('a double tap advances the status once', async ({ company, openApp }) => {
 test('a status change on a stale version reloads the trip', async ({ company, openApp }) => {
   const trip = await company.createTrip();
   const bus = await company.createBus({ plate: 'WB 19 K 0007' });
-  const { page, holdRequests } = await openApp(company.captain);
-  await openTrip(page);
+  const device = await openApp(company.captain);
+  const { page, holdRequests } = device;
+  await openTrip(device);
   const releaseManifest = await holdRequests('GET', `/trips/${trip.id}/manifest`);
   const releaseTrips = await holdRequests('GET', '/trips');
   await company.operator.request('PATCH', `/trips/${trip.id}`, {
@@ -65,11 +68,11 @@ test('a status change on a stale version reloads the trip', async ({ company, op
     bus_id: bus.id,
   });
 
-  await getButton(page, 'Departed').click();
+  await pressButton(device, 'Departed');
 
   await expect(page.getByText('Trip was changed by operations')).toBeVisible();
   releaseManifest();
   releaseTrips();
   await expect(page.getByText('WB 19 K 0007', { exact: true })).toBeVisible();
-  await expect(getButton(page, 'Departed')).toBeEnabled();
+  await expect(getButton(device, 'Departed')).toBeEnabled();
 });

@@ -1,20 +1,21 @@
 import { expect, test } from '../support/e2e';
+import { LONG_NAME } from '../support/e2e/operationsData';
 import {
   fillFields,
   getButton,
-  openProfile,
+  openTab,
   openTrip,
   pressAndCapture,
-} from '../support/e2e/captainScreens';
-import { LONG_NAME } from '../support/e2e/operationsData';
+  pressButton,
+  returnToList,
+} from '../support/e2e/steps';
 
 test('Sign in and Register', async ({ company, openApp }) => {
   const device = await openApp(null);
-  const { page } = device;
-  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(getButton(device, 'Sign in')).toBeVisible();
   await device.capture('sign-in');
   await pressAndCapture(device, 'Sign in', 'Enter your email', 'sign-in-field-errors');
-  await fillFields(page, { Email: company.captain.email, Password: 'not the password' });
+  await fillFields(device, { Email: company.captain.email, Password: 'not the password' });
   await pressAndCapture(device, 'Sign in', 'Email or password incorrect', 'sign-in-refused');
   await device.goOffline();
   await pressAndCapture(device, 'Sign in', 'cannot reach the server', 'sign-in-offline');
@@ -22,14 +23,14 @@ test('Sign in and Register', async ({ company, openApp }) => {
 
   await pressAndCapture(device, 'Create account', 'Company code', 'register');
   await pressAndCapture(device, 'Create account', 'Enter your name', 'register-field-errors');
-  await fillFields(page, { Name: LONG_NAME });
+  await fillFields(device, { Name: LONG_NAME });
   await pressAndCapture(device, 'Back', 'Discard changes?', 'register-discard');
 });
 
 test('Forgot and Reset password', async ({ company, openApp }) => {
   const device = await openApp(null);
   await pressAndCapture(device, 'Forgot password?', 'We will send you a code', 'forgot-password');
-  await fillFields(device.page, { Email: company.captain.email });
+  await fillFields(device, { Email: company.captain.email });
   await pressAndCapture(device, 'Send code', 'a code is on its way', 'reset-password');
   await pressAndCapture(device, 'Set new password', 'Enter the 6 digits', 'reset-password-errors');
 });
@@ -47,18 +48,18 @@ test('Profile of a captain', async ({ company, openApp, seed }) => {
   await company.createTrip();
   const device = await openApp(company.captain);
   const { page } = device;
-  await openProfile(page);
+  await openTab(device, 'Profile');
   await device.capture('profile');
 
-  await page.getByRole('tab', { name: 'My trips' }).click();
-  await openTrip(page);
+  await openTab(device, 'My trips');
+  await openTrip(device);
   await device.goOffline();
-  await getButton(page, 'Departed').click();
-  await expect(getButton(page, 'In progress')).toBeVisible();
-  if (!device.isTablet) await getButton(page, 'Back').click();
-  await openProfile(page);
+  await pressButton(device, 'Departed');
+  await expect(getButton(device, 'In progress')).toBeVisible();
+  await returnToList(device);
+  await openTab(device, 'Profile');
   await pressAndCapture(device, 'Sign out', 'not uploaded yet', 'profile-sign-out-warning');
-  await getButton(page, 'Stay signed in').click();
+  await pressButton(device, 'Stay signed in');
   await pressAndCapture(
     device,
     'Delete account',
@@ -76,15 +77,14 @@ test('Profile of a captain', async ({ company, openApp, seed }) => {
 test('Profile of an operator', async ({ company, openApp }) => {
   const operator = await company.createAccount({ role: 'operator', name: LONG_NAME });
   const device = await openApp(operator);
-  const { page } = device;
-  await openProfile(page);
+  await openTab(device, 'Profile');
   await device.capture('profile-operator');
 
   await pressAndCapture(device, 'Change password', 'Current password', 'change-password');
   await pressAndCapture(device, 'Save password', 'Enter your password', 'change-password-errors');
-  if (!device.isTablet) await getButton(page, 'Back').click();
+  await returnToList(device);
 
   await pressAndCapture(device, 'Delete account', 'Kept for your company', 'delete-account');
-  await fillFields(page, { Password: operator.password });
+  await fillFields(device, { Password: operator.password });
   await pressAndCapture(device, 'Delete my account', 'cannot be undone', 'delete-account-confirm');
 });

@@ -2,29 +2,29 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/e2e';
 import { createBoardingTrip, createSoldOutTrip } from '../support/e2e/captainData';
+import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
+import { checkBookingCode, openScanner } from '../support/e2e/scanner';
 import {
-  captureWhenShown,
-  checkBookingCode,
+  captureWhenVisible,
   dismissPushBanner,
   getButton,
-  openScanner,
   openTrip,
   pressAndCapture,
-} from '../support/e2e/captainScreens';
-import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
+  pressButton,
+} from '../support/e2e/steps';
 
 const A4_CONTENT_SIZE = { width: 696, height: 1024 };
 
 async function checkAndCapture(device, text, expectedText, name) {
-  await checkBookingCode(device.page, text);
-  await captureWhenShown(device, expectedText, name);
+  await checkBookingCode(device, text);
+  await captureWhenVisible(device, expectedText, name);
 }
 
-async function capturePrintedList({ page, getStandInCalls }) {
-  await getButton(page, 'Print or share').click();
-  await getButton(page, 'Print').click();
-  const [html] = await getStandInCalls('print');
-  const printPage = await page.context().newPage();
+async function capturePrintedList(device) {
+  await pressButton(device, 'Print or share');
+  await pressButton(device, 'Print');
+  const [html] = await device.getStandInCalls('print');
+  const printPage = await device.page.context().newPage();
   await printPage.setViewportSize(A4_CONTENT_SIZE);
   await printPage.emulateMedia({ media: 'print', colorScheme: 'light' });
   await printPage.setContent(html);
@@ -48,30 +48,30 @@ test('Passenger list', async ({ company, openApp }) => {
   const { trip } = await createBoardingTrip(company);
   const device = await openApp(company.captain);
   const { page } = device;
-  await openTrip(page);
+  await openTrip(device);
   await pressAndCapture(device, 'Passengers', 'Meera Nair', 'passenger-list');
   await pressAndCapture(device, /^Seat 1, /, 'No-shows can be marked', 'passenger-sheet');
-  await getButton(page, 'Close').click();
+  await pressButton(device, 'Close');
   await pressAndCapture(device, 'Print or share', 'Share as PDF', 'passenger-list-print');
-  await getButton(page, 'Close').click();
+  await pressButton(device, 'Close');
   await page.getByRole('searchbox').fill('nobody');
-  await captureWhenShown(device, 'No passengers match', 'passenger-list-no-match');
-  await getButton(page, 'Show everyone').click();
+  await captureWhenVisible(device, 'No passengers match', 'passenger-list-no-match');
+  await pressButton(device, 'Show everyone');
 
   await company.setTripStatus(trip, 'departed');
-  await getButton(page, /^Seat 1, /).click();
-  await expect(getButton(page, 'No-show')).toBeEnabled();
+  await pressButton(device, /^Seat 1, /);
+  await expect(getButton(device, 'No-show')).toBeEnabled();
   await device.goOffline();
-  await getButton(page, 'Board').click();
+  await pressButton(device, 'Board');
   await expect(page.getByText('Meera Nair boarded')).toBeVisible();
   await expect(page.getByText('Meera Nair boarded')).toBeHidden();
   await page.getByRole('radio', { name: /^Boarded/ }).click();
-  await captureWhenShown(device, 'Offline-validated', 'passenger-list-offline');
+  await captureWhenVisible(device, 'Offline-validated', 'passenger-list-offline');
   await pressAndCapture(device, /^Seat 1, /, 'Undo boarding', 'passenger-sheet-boarded');
-  await getButton(page, 'Close').click();
+  await pressButton(device, 'Close');
   await page.getByRole('radio', { name: /^All/ }).click();
-  await getButton(page, /^Seat 2, /).click({ delay: 1000 });
-  await captureWhenShown(device, 'turns up later', 'passenger-list-confirm-no-show');
+  await getButton(device, /^Seat 2, /).click({ delay: 1000 });
+  await captureWhenVisible(device, 'turns up later', 'passenger-list-confirm-no-show');
 });
 
 test('Scan tickets', async ({ company, openApp }) => {
@@ -80,8 +80,8 @@ test('Scan tickets', async ({ company, openApp }) => {
   const otherTrip = await company.createTrip({ captain: null, departsInMinutes: 1500 });
   const otherBooking = await company.createBooking(otherTrip);
   const device = await openApp(company.captain);
-  await openScanner(device.page);
-  await captureWhenShown(device, 'Ready for the first ticket', 'scan-ready');
+  await openScanner(device);
+  await captureWhenVisible(device, 'Ready for the first ticket', 'scan-ready');
 
   await checkAndCapture(device, bookings[20].booking_code, /^Valid$/, 'scan-valid');
   await captureSideways(device, 'scan-valid');
@@ -104,9 +104,8 @@ test('Scan tickets', async ({ company, openApp }) => {
 test('Scan tickets before the window, without the camera', async ({ company, openApp }) => {
   await company.createTrip({ departsInMinutes: 200 });
   const device = await openApp(company.captain, { cameraPermission: 'prompt' });
-  const { page } = device;
-  await openScanner(page);
-  await captureWhenShown(device, 'Scan tickets with the camera', 'scan-permission-undecided');
+  await openScanner(device);
+  await captureWhenVisible(device, 'Scan tickets with the camera', 'scan-permission-undecided');
   await device.camera.setPermission('denied');
   await pressAndCapture(device, 'Allow camera', 'Camera access is off', 'scan-permission-denied');
   await checkAndCapture(device, 'ZZZZZZ22', 'Not checked', 'scan-too-early');
@@ -116,13 +115,12 @@ test('Scan tickets before the window, without the camera', async ({ company, ope
 test('a 90-seat bus with long and non-Latin names', async ({ company, openApp }) => {
   const { bookings } = await createSoldOutTrip(company);
   const device = await openApp(company.captain);
-  const { page } = device;
-  await openTrip(page, LONG_ROUTE_NAME);
+  await openTrip(device, LONG_ROUTE_NAME);
   await pressAndCapture(device, 'Passengers', 'All 90', 'passenger-list-long');
   await capturePrintedList(device);
   await pressAndCapture(device, /^Seat 90, /, 'No-shows can be marked', 'passenger-sheet-long');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Scan tickets').last().click();
+  await pressButton(device, 'Close');
+  await getButton(device, 'Scan tickets').last().click();
   await checkAndCapture(device, bookings[0].booking_code, /^Valid$/, 'scan-valid-long');
   await checkAndCapture(device, bookings[0].booking_code, 'Already used', 'scan-already-used-long');
 });
@@ -131,16 +129,16 @@ test('Scan history', async ({ company, openApp }) => {
   const trip = await company.createTrip({ departsInMinutes: -5 });
   const bookings = await company.createBookings(trip, 3);
   const device = await openApp(company.operator);
-  await openTrip(device.page);
+  await openTrip(device);
   const historyPath = `/trips/${trip.id}/validations`;
   const restore = await device.failRequests('GET', historyPath);
   const release = await device.holdRequests('GET', historyPath);
   await pressAndCapture(device, /^Scan history/, 'Scan history', 'scan-history-loading');
   release();
-  await captureWhenShown(device, 'Could not load this', 'scan-history-error');
+  await captureWhenVisible(device, 'Could not load this', 'scan-history-error');
   await restore();
   await pressAndCapture(device, 'Retry', 'No scans yet', 'scan-history-empty');
-  await getButton(device.page, 'Back').click();
+  await pressButton(device, 'Back');
 
   const scan = (value, fields) =>
     company.captain.request('POST', historyPath, {
@@ -155,8 +153,8 @@ test('Scan history', async ({ company, openApp }) => {
   await company.operator.request('POST', `/validations/${id}/undo`, undo);
   await cancelBooking(company, bookings[2]);
   await scan(bookings[2].qr_payload, { is_offline: true, device_result: 'valid' });
-  await dismissPushBanner(device.page);
-  await getButton(device.page, 'See what happened').scrollIntoViewIfNeeded();
-  await captureWhenShown(device, 'See what happened', 'trip-detail-scan-conflict');
+  await dismissPushBanner(device);
+  await getButton(device, 'See what happened').scrollIntoViewIfNeeded();
+  await captureWhenVisible(device, 'See what happened', 'trip-detail-scan-conflict');
   await pressAndCapture(device, 'See what happened', 'may be on the bus', 'scan-history');
 });

@@ -1,5 +1,4 @@
 import { test } from '../support/e2e';
-import { captureWhenShown, pressAndCapture } from '../support/e2e/captainScreens';
 import {
   buildCsvFile,
   chooseFile,
@@ -8,7 +7,15 @@ import {
   openBookingImport,
   openStopImport,
 } from '../support/e2e/imports';
-import { confirm, fillField, pickOption, press } from '../support/e2e/operations';
+import {
+  captureWhenVisible,
+  confirmDialog,
+  fillField,
+  pickOption,
+  pressAndCapture,
+  pressButton,
+  pressRadio,
+} from '../support/e2e/steps';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekhar';
 const STOP_FILE = buildCsvFile('kolkata-digha-winter-timetable-final.csv', [
@@ -31,31 +38,31 @@ const BOOKING_LINES = [
 test('the stop import', async ({ company, openApp }) => {
   const device = await openApp(company.operator);
   await openStopImport(device);
-  await captureWhenShown(device, 'For example', 'stop-import-start');
+  await captureWhenVisible(device, 'For example', 'stop-import-start');
 
   const releasePreview = await device.holdRequests('POST', '/routes/import-preview');
   await chooseFile(device, STOP_FILE);
-  await captureWhenShown(device, 'Reading…', 'stop-import-loading');
+  await captureWhenVisible(device, 'Reading…', 'stop-import-loading');
   releasePreview();
-  await captureWhenShown(device, 'Use 40 stops', 'stop-import-preview');
+  await captureWhenVisible(device, 'Use 40 stops', 'stop-import-preview');
 
   await chooseFile(device, buildCsvFile('linha.csv', ['paragem;saída', 'Sé;6.50', 'Maia;7.35']));
-  await captureWhenShown(device, 'Choose the columns', 'stop-import-columns');
+  await captureWhenVisible(device, 'Choose the columns', 'stop-import-columns');
   await pressAndCapture(device, /^Stop name:/, 'Sé · Maia', 'stop-import-column-picker');
-  await press(device, /^paragem/, 'radio');
+  await pressRadio(device, /^paragem/);
 
   await chooseFile(device, buildCsvFile('porto.csv', ['Stop', 'São Bento', 'Campanhã'], 'latin1'));
-  await captureWhenShown(device, 'Check the names', 'stop-import-encoding');
+  await captureWhenVisible(device, 'Check the names', 'stop-import-encoding');
 
   await chooseFile(device, getImportFilePath('feed.zip'));
-  await captureWhenShown(device, 'Choose a trip first.', 'stop-import-feed');
+  await captureWhenVisible(device, 'Choose a trip first.', 'stop-import-feed');
   await pickOption(device, 'Trip', '06:00');
-  await captureWhenShown(device, 'Use 3 stops', 'stop-import-feed-trip');
+  await captureWhenVisible(device, 'Use 3 stops', 'stop-import-feed-trip');
   await pressAndCapture(device, /^Trip:/, 'To Central', 'stop-import-trip-picker');
-  await press(device, /^23:30/, 'radio');
+  await pressRadio(device, /^23:30/);
 
   await chooseFile(device, buildCsvFile('timetable.csv', ['%PDF-1.7']));
-  await captureWhenShown(device, 'Could not read the file', 'stop-import-error');
+  await captureWhenVisible(device, 'Could not read the file', 'stop-import-error');
 });
 
 test('the booking import', async ({ company, openApp }) => {
@@ -65,45 +72,45 @@ test('the booking import', async ({ company, openApp }) => {
   }
   const device = await openApp(company.operator);
   await openBookingImport(device);
-  await captureWhenShown(device, 'For example', 'booking-import-start');
+  await captureWhenVisible(device, 'For example', 'booking-import-start');
 
   const faultyLines = [...BOOKING_LINES, 'MK-1046,Li Na,12,,,1,', 'MK-1047,Tom Weiss,14,Malda,,1,'];
   await chooseFile(device, buildCsvFile('sales.csv', faultyLines));
-  await captureWhenShown(device, '2 rows refused', 'booking-import-refused');
+  await captureWhenVisible(device, '2 rows refused', 'booking-import-refused');
 
   await chooseFile(device, buildCsvFile('sales.csv', ['Code,Guest,Seat', 'MK-1,Meera Nair,1']));
-  await captureWhenShown(device, 'Choose the columns', 'booking-import-columns');
+  await captureWhenVisible(device, 'Choose the columns', 'booking-import-columns');
 
   await chooseFile(device, buildCsvFile('sales.csv', ['Reference,Seat', 'MK-1,1']));
-  await captureWhenShown(device, 'Up to date', 'booking-import-unchanged');
+  await captureWhenVisible(device, 'Up to date', 'booking-import-unchanged');
 
   await chooseFile(device, buildCsvFile('sales.csv', BOOKING_LINES));
-  await captureWhenShown(device, 'Import 4 bookings', 'booking-import-preview');
+  await captureWhenVisible(device, 'Import 4 bookings', 'booking-import-preview');
   await pressAndCapture(device, 'Import 4 bookings', 'Cancel 1 booking?', 'booking-import-dialog');
   await device.goOffline();
-  await confirm(device, 'Import');
-  await captureWhenShown(device, 'cannot reach the server', 'booking-import-offline');
+  await confirmDialog(device, 'Import');
+  await captureWhenVisible(device, 'cannot reach the server', 'booking-import-offline');
 });
 
 test('the API keys', async ({ company, openApp }) => {
   const device = await openApp(company.operator);
   const restoreList = await device.failRequests('GET', '/api-keys');
   await openApiKeys(device);
-  await captureWhenShown(device, 'Retry', 'api-keys-error');
+  await captureWhenVisible(device, 'Retry', 'api-keys-error');
   await restoreList();
-  await press(device, 'Retry');
-  await captureWhenShown(device, 'No API keys yet', 'api-keys-empty');
+  await pressButton(device, 'Retry');
+  await captureWhenVisible(device, 'No API keys yet', 'api-keys-empty');
 
-  await press(device, 'New key');
+  await pressButton(device, 'New key');
   await pressAndCapture(device, 'Create key', 'Enter a name', 'api-key-name');
   await fillField(device, 'Name', 'SeatFinder');
   await pressAndCapture(device, 'Create key', 'Shown only once', 'api-key-created');
-  await press(device, 'Copy key');
-  await press(device, 'Done');
+  await pressButton(device, 'Copy key');
+  await pressButton(device, 'Done');
 
   const name = 'North Bengal Travel Agents’ Association booking desk';
   await company.operator.request('POST', '/api-keys', { name });
   await pressAndCapture(device, 'Revoke SeatFinder', 'stops working', 'api-key-revoke-dialog');
-  await confirm(device, 'Revoke key');
-  await captureWhenShown(device, name, 'api-keys');
+  await confirmDialog(device, 'Revoke key');
+  await captureWhenVisible(device, name, 'api-keys');
 });

@@ -1,4 +1,11 @@
 import { expect, test } from '../support/e2e';
+import {
+  captureWhenVisible,
+  fillField,
+  openTab,
+  openTrip,
+  pressButton,
+} from '../support/e2e/steps';
 import { addMinutes } from '../support/sampleValues';
 
 const ROAD_PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
@@ -6,22 +13,9 @@ const ROAD_PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" heig
   <rect y="320" width="800" height="280" fill="darkolivegreen"/>
   <path d="M370 320h60l270 280H100z" fill="dimgray"/></svg>`;
 
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
-function openTab({ page }, name) {
-  return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
-}
-
 async function openTripAction(device, trip, action) {
-  await pressButton(device, new RegExp(`^${trip.route_name}`));
+  await openTrip(device, trip.route_name);
   await pressButton(device, action);
-}
-
-async function captureWhenVisible(device, text, name) {
-  await expect(device.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await device.capture(name);
 }
 
 function postMessage(account, trip, text) {
@@ -154,7 +148,7 @@ test('add note', async ({ company, openApp }) => {
 
   await pressButton(device, 'Post note');
   await captureWhenVisible(device, 'Write the note first', 'add-note-error');
-  await device.page.getByRole('textbox', { name: 'Note' }).fill('25 min at the toll plaza.');
+  await fillField(device, 'Note', '25 min at the toll plaza.');
   await captureWhenVisible(device, '25 / 500', 'add-note-filled');
   await pressButton(device, 'Back');
   await captureWhenVisible(device, 'Discard changes?', 'discard-dialog');
@@ -165,7 +159,7 @@ test('send instruction', async ({ company, openApp }) => {
   const device = await openApp(company.operator);
   await openTripAction(device, trip, 'Send instruction');
 
-  await device.page.getByRole('textbox', { name: 'Instruction' }).fill('Use bay 6 tonight.');
+  await fillField(device, 'Instruction', 'Use bay 6 tonight.');
   await device.capture('send-instruction-filled');
   await device.goOffline();
   await captureWhenVisible(device, /Send it when you are back online/, 'send-instruction-offline');

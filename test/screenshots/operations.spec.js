@@ -1,14 +1,16 @@
 import { test } from '../support/e2e';
+import { openCreateMenuItem } from '../support/e2e/operations';
+import { createLongTrip, LONG_NAME } from '../support/e2e/operationsData';
 import {
   fillField,
+  getButton,
   getByRole,
   getText,
-  openCreateMenuItem,
+  openTab,
   pickOption,
-  press,
+  pressButton,
   returnToList,
-} from '../support/e2e/operations';
-import { createLongTrip, LONG_NAME } from '../support/e2e/operationsData';
+} from '../support/e2e/steps';
 
 async function createBusyDay(company) {
   const imran = await company.createAccount({ name: 'Imran Sheikh' });
@@ -38,36 +40,36 @@ test('the dashboard of a busy day', async ({ company, openApp }) => {
   await getText(device, 'Needs action').waitFor();
   await device.capture('operations-trips');
 
-  await press(device, /^Kolkata – Digha/);
-  await getByRole(device, 'button', 'Edit trip').waitFor();
+  await pressButton(device, /^Kolkata – Digha/);
+  await getButton(device, 'Edit trip').waitFor();
   await device.capture('operations-trip-open');
   await returnToList(device);
 
-  await press(device, 'Previous day');
-  await press(device, 'Previous day');
+  await pressButton(device, 'Previous day');
+  await pressButton(device, 'Previous day');
   await getText(device, 'No trips on this day').waitFor();
   await device.capture('operations-trips-empty-day');
-  await press(device, 'Back to today');
-  await press(device, 'Search trips');
+  await pressButton(device, 'Back to today');
+  await pressButton(device, 'Search trips');
   await device.page.getByRole('searchbox').fill('Goa');
   await getText(device, 'Nothing found for “Goa”').waitFor();
   await device.capture('operations-trips-no-matches');
 
   const firstRows = { Buses: /^WB/, Routes: /^Kolkata/, Captains: /^Arjun/, Bookings: /^Meera/ };
   for (const [tab, name] of Object.entries(firstRows)) {
-    await press(device, tab, 'tab');
-    await getByRole(device, 'button', name).first().waitFor();
+    await openTab(device, tab);
+    await getButton(device, name).first().waitFor();
     await device.capture(`operations-${tab.toLowerCase()}`);
   }
 
-  await press(device, 'Create');
+  await pressButton(device, 'Create');
   await device.capture('operations-create-menu');
-  await press(device, /New booking.*Book a seat/);
+  await pressButton(device, /New booking.*Book a seat/);
   await getByRole(device, 'radio', /^Kolkata – Digha/).waitFor();
   await device.capture('operations-trip-picker');
-  await press(device, 'Close');
+  await pressButton(device, 'Close');
 
-  await press(device, 'Trips', 'tab');
+  await openTab(device, 'Trips');
   await getText(device, 'Needs action').waitFor();
   await device.goOffline();
   await device.page
@@ -86,23 +88,23 @@ test('the dashboard of a new company', async ({ company, openApp }) => {
   });
   await device.capture('operations-loading');
   releaseDashboard();
-  await getByRole(device, 'button', 'Add a bus').waitFor();
+  await getButton(device, 'Add a bus').waitFor();
   await device.capture('operations-setup');
 
   for (const tab of ['Buses', 'Routes', 'Bookings']) {
-    await press(device, tab, 'tab');
+    await openTab(device, tab);
     await getText(device, `No ${tab.toLowerCase()} yet`).waitFor();
     await device.capture(`operations-${tab.toLowerCase()}-empty`);
   }
 
   await company.createBus();
-  await press(device, 'Trips', 'tab');
-  await getByRole(device, 'button', 'Add a route').waitFor();
+  await openTab(device, 'Trips');
+  await getButton(device, 'Add a route').waitFor();
   await device.capture('operations-setup-started');
 
   await device.failRequests('GET', '/accounts');
-  await press(device, 'Captains', 'tab');
-  await getByRole(device, 'button', 'Retry').waitFor();
+  await openTab(device, 'Captains');
+  await getButton(device, 'Retry').waitFor();
   await device.capture('operations-error');
 });
 
@@ -113,8 +115,8 @@ test('a captain’s account', async ({ company, openApp }) => {
     text: 'Collect the new fuel card from the depot office.',
   });
   const device = await openApp(company.operator);
-  await press(device, 'Captains', 'tab');
-  await press(device, /^Arjun Das/);
+  await openTab(device, 'Captains');
+  await pressButton(device, /^Arjun Das/);
   await device.page.getByText(/Not seen yet/).waitFor();
   await device.capture('account-captain');
 });
@@ -127,36 +129,40 @@ test.describe('an agent', () => {
     await getText(device, 'No companies yet').waitFor();
     await device.capture('agent-empty');
 
-    await press(device, 'Create a company');
-    await press(device, 'Create company');
+    await pressButton(device, 'Create a company');
+    await pressButton(device, 'Create company');
     await device.capture('company-editor-errors');
     await fillField(device, 'Company name', 'North Bengal Hill and Dooars Transport Cooperative');
     await fillField(device, 'Company code', 'north-bengal-hills');
     const company = await seed.createCompany();
     await company.createAccount({ name: LONG_NAME, status: 'pending' });
-    await company.createTrip({ captain: null, departsInMinutes: -1 });
-    await press(device, 'Create company');
+    const trip = await company.createTrip({ captain: null, departsInMinutes: -1 });
+    await company.createBooking(trip);
+    await pressButton(device, 'Create company');
     await getText(device, 'Company created').waitFor();
     await device.capture('company-created');
 
     await device.start();
     await getText(device, 'Needs action').waitFor();
     await device.capture('agent-trips');
+    await openTab(device, 'Bookings');
+    await getButton(device, /^Meera Nair.*Eastern Star Travels/s).waitFor();
+    await device.capture('agent-bookings');
     await openCreateMenuItem(device, 'New trip');
     await getByRole(device, 'radio', /^North Bengal/).waitFor();
     await device.capture('agent-company-picker');
-    await press(device, 'Close');
+    await pressButton(device, 'Close');
     await pickOption(device, 'Company', 'North Bengal');
-    await press(device, 'Captains', 'tab');
+    await openTab(device, 'Captains');
     await getText(device, 'Nobody has registered yet').waitFor();
     await device.capture('agent-captains-empty');
 
-    await press(device, '1 to approve');
-    await getByRole(device, 'button', /Pending$/).waitFor();
+    await pressButton(device, '1 to approve');
+    await getButton(device, /Pending$/).waitFor();
     await device.capture('agent-pending');
-    await press(device, /Pending$/);
+    await pressButton(device, /Pending$/);
     await device.capture('account-pending');
-    await press(device, 'Reject');
+    await pressButton(device, 'Reject');
     await device.capture('account-reject-dialog');
   });
 });

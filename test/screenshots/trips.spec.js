@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/e2e';
 import { addNote, createBoardingTrip, createSoldOutTrip } from '../support/e2e/captainData';
+import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
 import {
-  captureWhenShown,
+  captureWhenVisible,
   dismissPushBanner,
   getButton,
   openTrip,
   pressAndCapture,
-} from '../support/e2e/captainScreens';
-import { LONG_ROUTE_NAME } from '../support/e2e/operationsData';
+  pressButton,
+  returnToList,
+} from '../support/e2e/steps';
 import { addMinutes } from '../support/sampleValues';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -46,9 +48,9 @@ test('My trips without data', async ({ company, openApp }) => {
       release = await holdRequests('GET', '/trips');
     },
   });
-  await captureWhenShown(device, 'My trips', 'my-trips-loading');
+  await captureWhenVisible(device, 'My trips', 'my-trips-loading');
   release();
-  await captureWhenShown(device, 'Could not load this', 'my-trips-error');
+  await captureWhenVisible(device, 'Could not load this', 'my-trips-error');
   await restore();
   await pressAndCapture(device, 'Retry', 'No trips assigned yet', 'my-trips-empty');
 });
@@ -60,14 +62,13 @@ test('a captain’s trips', async ({ company, openApp }) => {
   await createNamedTrip(company, 'Kolkata – Digha', 3 * MINUTES_PER_DAY, 'cancelled');
   await createNamedTrip(company, 'Kolkata – Asansol', -3 * MINUTES_PER_DAY, 'arrived');
   const device = await openApp(company.captain);
-  const { page } = device;
   const switchTrip = async (name) => {
-    if (!device.isTablet) await getButton(page, 'Back').click();
-    await openTrip(page, name);
+    await returnToList(device);
+    await openTrip(device, name);
   };
-  await captureWhenShown(device, 'Ready offline', 'my-trips');
+  await captureWhenVisible(device, 'Ready offline', 'my-trips');
 
-  await openTrip(page);
+  await openTrip(device);
   await device.capture('trip-detail');
   await switchTrip('Siliguri – Kolkata');
   await device.capture('trip-detail-too-early');
@@ -79,10 +80,10 @@ test('a captain’s trips', async ({ company, openApp }) => {
   await switchTrip();
   const instruction = { id: randomUUID(), trip_id: trip.id, text: 'Use bay 6 tonight.' };
   await company.operator.request('POST', '/instructions', instruction);
-  await dismissPushBanner(page);
-  await expect(getButton(page, 'Got it')).toBeVisible();
+  await dismissPushBanner(device);
+  await expect(getButton(device, 'Got it')).toBeVisible();
   await device.goOffline();
-  await getButton(page, 'Departed').click();
+  await pressButton(device, 'Departed');
   await pressAndCapture(device, 'In progress', 'waiting', 'trip-detail-offline');
   await pressAndCapture(device, 'Arrived', 'still unchecked', 'trip-detail-confirm-arrival');
 });
@@ -94,9 +95,9 @@ test('Trip detail without data', async ({ company, openApp }) => {
   const release = await device.holdRequests('GET', `/trips/${trip.id}/manifest`);
   await pressAndCapture(device, /^Kolkata – Siliguri,/, /^Trip$/, 'trip-detail-loading');
   release();
-  await captureWhenShown(device, 'Could not load this', 'trip-detail-error');
+  await captureWhenVisible(device, 'Could not load this', 'trip-detail-error');
   await device.holdRequests('GET', `/trips/${trip.id}/manifest`);
-  await getButton(device.page, 'Retry').click();
+  await pressButton(device, 'Retry');
   await expect(device.page.getByText('taking too long')).toBeVisible({ timeout: 30_000 });
   await device.capture('trip-detail-timeout');
   await device.goOffline();
@@ -110,7 +111,7 @@ test('Trip detail for an operator', async ({ company, openApp }) => {
   const instruction = { id: randomUUID(), trip_id: trip.id, text: 'Use bay 6 tonight.' };
   await company.operator.request('POST', '/instructions', instruction);
   const device = await openApp(company.operator);
-  await openTrip(device.page);
+  await openTrip(device);
   await device.capture('trip-detail-staff');
   await scrollAndCapture(device, 'Volvo 9600', 'trip-detail-staff-scrolled');
 
@@ -120,7 +121,7 @@ test('Trip detail for an operator', async ({ company, openApp }) => {
     depart_at: laterTime,
     captain_id: null,
   });
-  await expect(getButton(device.page, 'Send instruction')).toBeDisabled();
+  await expect(getButton(device, 'Send instruction')).toBeDisabled();
   await pressAndCapture(device, 'Departed', 'Depart early?', 'trip-detail-confirm-early');
 });
 
@@ -129,24 +130,24 @@ test('a 12-hour clock', async ({ company, openApp }) => {
   const device = await openApp(company.captain, {
     beforeStart: ({ page }) => page.addInitScript(installTwelveHourClock),
   });
-  await captureWhenShown(device, /Ready offline.*[AP]M/, 'my-trips-12-hour');
-  await openTrip(device.page);
+  await captureWhenVisible(device, /Ready offline.*[AP]M/, 'my-trips-12-hour');
+  await openTrip(device);
   await device.capture('trip-detail-12-hour');
   await device.goOffline();
   await device.start();
-  await captureWhenShown(device, /^Offline/, 'my-trips-offline');
+  await captureWhenVisible(device, /^Offline/, 'my-trips-offline');
 });
 
 test('a 90-seat bus on a 40-stop route', async ({ company, openApp }) => {
   const { trip } = await createSoldOutTrip(company);
   await addNote(company.captain, trip, 'mechanical', 'The rear door sticks. '.repeat(12));
   const captainDevice = await openApp(company.captain);
-  await captureWhenShown(captainDevice, 'Ready offline', 'my-trips-long');
+  await captureWhenVisible(captainDevice, 'Ready offline', 'my-trips-long');
 
   const device = await openApp(company.operator);
-  await openTrip(device.page, LONG_ROUTE_NAME);
+  await openTrip(device, LONG_ROUTE_NAME);
   await device.capture('trip-detail-long');
-  await getButton(device.page, 'Show all 40 stops').click();
+  await pressButton(device, 'Show all 40 stops');
   await scrollAndCapture(device, /^Stops$/, 'trip-detail-long-stops');
   await scrollAndCapture(device, 'The bus is full', 'trip-detail-long-seats');
 });

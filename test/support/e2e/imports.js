@@ -2,8 +2,8 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../../../scripts/paths';
-import { openTrip } from './captainScreens';
-import { fillField, openCreateMenuItem, press } from './operations';
+import { openCreateMenuItem } from './operations';
+import { fillField, openTrip, pressButton } from './steps';
 
 export const getImportFilePath = (name) => path.join(ROOT_DIRECTORY, 'test/import-files', name);
 
@@ -21,22 +21,22 @@ export function chooseFile(device, file) {
 export async function openStopImport(device, routeName = 'Imported route') {
   await openCreateMenuItem(device, 'New route');
   await fillField(device, 'Route name', routeName);
-  await press(device, 'Import from file');
+  await pressButton(device, 'Import from file');
 }
 
 export async function openBookingImport(device) {
-  await openTrip(device.page);
-  await press(device, 'Import bookings');
+  await openTrip(device);
+  await pressButton(device, 'Import bookings');
 }
 
 export const openApiKeys = (device) => openCreateMenuItem(device, 'Marketplace keys');
 
 /** Creates a key on the open API keys screen and resolves to its secret. */
 export async function createApiKey(device, name) {
-  await press(device, 'New key');
+  await pressButton(device, 'New key');
   await fillField(device, 'Name', name);
-  await press(device, 'Create key');
-  await press(device, 'Copy key');
-  await press(device, 'Done');
+  await pressButton(device, 'Create key');
+  await pressButton(device, 'Copy key');
+  await pressButton(device, 'Done');
   return (await device.getStandInCalls('copyText')).at(-1);
 }

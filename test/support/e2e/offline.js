@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getButton } from './captainScreens';
+import { pressButton } from './steps';
 
-export const getBanner = (page) =>
+export const getBanner = ({ page }) =>
   page.getByTestId('offline-banner').filter({ visible: true }).last();
 
 /** Signs the captain in and waits until the next trip is ready offline. */
@@ -13,8 +13,8 @@ export async function openCachedApp(openApp, captain, options) {
 }
 
 /** Presses the status button of Trip detail from scheduled through to arrived. */
-export async function advanceTripToArrived(page) {
+export async function advanceTripToArrived(device) {
   for (const label of ['Departed', 'In progress', 'Arrived', 'Mark as arrived']) {
-    await getButton(page, label).click();
+    await pressButton(device, label);
   }
 }
