@@ -14,7 +14,7 @@ import { OverlayContext } from './OverlayHost';
 export function Overlay({ label, role = 'dialog', onDismiss, children }) {
   const id = useId();
   const { topOverlayId, registerOverlay } = use(OverlayContext);
-  const dismiss = useEffectEvent(() => onDismiss());
+  const dismissOverlay = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -25,7 +25,7 @@ export function Overlay({ label, role = 'dialog', onDismiss, children }) {
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
+      dismissOverlay();
       return true;
     });
     return () => subscription.remove();

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing, tones } from '../styles/tokens';
 import { NOTE_CATEGORIES, TRIP_STATUSES } from '../utils/labels';
-import { pluralize } from '../utils/text';
+import { joinSpokenParts, pluralize } from '../utils/text';
 import { formatTime, getDayOffset } from '../utils/time';
 import { formatDepartureHint, formatNote, getTripWarnings } from '../utils/tripText';
 import { AppText } from './AppText';
@@ -18,7 +18,7 @@ import { useHasLargeText } from './useHasLargeText';
 const NO_CAPTAIN = 'No captain';
 
 function getSpokenSummary({ trip, now, isStaff, companyName }) {
-  const parts = [
+  return joinSpokenParts(
     trip.route_name,
     formatTime(trip.depart_at),
     formatDepartureHint(trip, now),
@@ -29,8 +29,7 @@ function getSpokenSummary({ trip, now, isStaff, companyName }) {
     ...getTripWarnings(trip, now),
     `${trip.validated_count} of ${trip.booked_count} boarded`,
     isStaff && trip.latest_note && formatNote(trip.latest_note),
-  ];
-  return parts.filter(Boolean).join(', ');
+  );
 }
 
 /** `isStaff` adds the captain and the latest note. `footer` may hold controls of its own. */

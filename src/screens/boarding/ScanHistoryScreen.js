@@ -7,8 +7,7 @@ import { useInbox } from '../../hooks/useInbox';
 import { useManifest } from '../../hooks/useManifest';
 import { useNow } from '../../hooks/useNow';
 import { usePagedList } from '../../hooks/usePagedList';
-import { joinDetails } from '../../utils/text';
-import { formatDateTime } from '../../utils/time';
+import { describeTrip } from '../operations/recordSummaries';
 import { ScanHistoryCard } from './ScanHistoryCard';
 
 export default function ScanHistoryScreen({ route }) {
@@ -26,11 +25,7 @@ export default function ScanHistoryScreen({ route }) {
   }, [isShowingConflict, markTripRead, tripId]);
 
   return (
-    <Screen
-      layout="fixed"
-      title="Scan history"
-      caption={trip && joinDetails(trip.route_name, formatDateTime(trip.depart_at))}
-    >
+    <Screen layout="fixed" title="Scan history" caption={trip && describeTrip(trip)}>
       <PagedList
         list={validations}
         renderItem={({ item }) => <ScanHistoryCard validation={item} now={now} />}

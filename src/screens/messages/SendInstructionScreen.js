@@ -7,8 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../hooks/useServices';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { api } from '../../store/api';
-import { joinDetails } from '../../utils/text';
-import { formatDateTime } from '../../utils/time';
+import { describeTrip } from '../operations/recordSummaries';
 import { TextEntryForm } from './TextEntryForm';
 
 const INSTRUCTION_FIELD = {
@@ -44,7 +43,7 @@ export default function SendInstructionScreen({ route }) {
   return (
     <TextEntryForm
       title="Send instruction"
-      caption={trip && joinDetails(trip.route_name, formatDateTime(trip.depart_at))}
+      caption={trip && describeTrip(trip)}
       form={form}
       field={INSTRUCTION_FIELD}
       button={{

@@ -9,11 +9,13 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useSession } from '../../hooks/useSession';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { SaveButton } from '../operations/editors/SaveButton';
 
-export default function ChangePasswordScreen({ navigation }) {
+export default function ChangePasswordScreen() {
+  const leaveScreen = useLeaveScreen();
   const { changePassword } = useSession();
   const showSnackbar = useSnackbar();
   const form = useForm({ defaultValues: { current_password: '', new_password: '' } });
@@ -22,7 +24,7 @@ export default function ChangePasswordScreen({ navigation }) {
     await changePassword(values);
     showSnackbar('Password changed');
     allowLeave();
-    navigation.goBack();
+    leaveScreen();
   });
 
   return (

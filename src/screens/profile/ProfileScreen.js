@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDetailNavigation } from '../../hooks/useDetailNavigation';
 import { useSession } from '../../hooks/useSession';
@@ -105,11 +106,12 @@ export default function ProfileScreen() {
 }
 
 function AccountCard({ account }) {
+  const hasLargeText = useHasLargeText();
   const role = ROLES[account.role];
   return (
     <Card>
       <Row gap="lg" align="flex-start">
-        <IconTile icon="person" size={48} />
+        {!hasLargeText && <IconTile icon="person" size={48} />}
         <Stack fill gap={2}>
           <AppText variant="heading">{account.name}</AppText>
           <AppText variant="caption">{account.email}</AppText>

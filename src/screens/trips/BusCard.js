@@ -3,18 +3,17 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
-import { joinDetails, pluralize } from '../../utils/text';
+import { summarizeBus } from '../operations/recordSummaries';
 
 export function BusCard({ bus }) {
+  const { label, caption } = summarizeBus(bus);
   return (
     <Card>
       <Row>
         <IconTile icon="bus" />
         <Stack fill gap={2}>
-          <AppText>{bus.plate}</AppText>
-          <AppText variant="caption">
-            {joinDetails(bus.model, pluralize(bus.seats, 'seat'))}
-          </AppText>
+          <AppText>{label}</AppText>
+          <AppText variant="caption">{caption}</AppText>
         </Stack>
       </Row>
     </Card>

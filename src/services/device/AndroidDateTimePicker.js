@@ -14,8 +14,8 @@ export function AndroidDateTimePicker({
   onConfirm,
   onCancel,
 }) {
-  const confirm = useEffectEvent((date) => onConfirm(date));
-  const cancel = useEffectEvent(() => onCancel());
+  const confirmDate = useEffectEvent((date) => onConfirm(date));
+  const cancelPicker = useEffectEvent(() => onCancel());
   const getInitialOptions = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
 
   // The dialogs open once. Opening one again on a new render would reset the user's selection.
@@ -31,7 +31,7 @@ export function AndroidDateTimePicker({
         onValueChange: (_event, date) => {
           openDialog = null;
           if (laterDialogs.length > 0) openDialogs(laterDialogs, { value: date });
-          else confirm(date);
+          else confirmDate(date);
         },
         onDismiss: handleDismiss,
         onError: handleDismiss,
@@ -41,7 +41,7 @@ export function AndroidDateTimePicker({
     function handleDismiss() {
       if (!openDialog) return;
       openDialog = null;
-      cancel();
+      cancelPicker();
     }
 
     openDialogs(DIALOG_SEQUENCES[mode], getInitialOptions());

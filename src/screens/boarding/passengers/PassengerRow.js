@@ -10,7 +10,7 @@ import { Stack } from '../../../components/Stack';
 import { useHasLargeText } from '../../../components/useHasLargeText';
 import { colors, spacing } from '../../../styles/tokens';
 import { BOOKING_STATES } from '../../../utils/labels';
-import { joinDetails, pluralize } from '../../../utils/text';
+import { joinDetails, joinSpokenParts, pluralize } from '../../../utils/text';
 import { SYNC_LABELS, SyncLabel } from '../SyncLabel';
 
 /** Memoised: a scan changes one booking object, and only its row renders again. */
@@ -20,19 +20,19 @@ export const PassengerRow = memo(function PassengerRow({ booking, onSelect, onLo
   const syncState = booking.state === 'boarded' ? booking.sync_state : undefined;
   const tickets = pluralize(booking.ticket_count, 'ticket');
   const statePill = <Pill label={state.label} tone={state.tone} icon={state.icon} />;
-  const spokenParts = [
+  const spokenLabel = joinSpokenParts(
     `Seat ${booking.seat}`,
     booking.passenger_name,
     state.label,
     SYNC_LABELS[syncState]?.label,
     tickets,
     booking.booking_code,
-  ];
+  );
 
   return (
     <TouchableRipple
       role="button"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={spokenLabel}
       onPress={() => onSelect(booking.id)}
       onLongPress={() => onLongPress(booking)}
       rippleColor={colors.pressed}
