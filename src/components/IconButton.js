@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes } from '../styles/tokens';
@@ -17,7 +18,7 @@ const VARIANTS = {
   accentRound: { iconColor: 'onAccent', style: [filled, round] },
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -45,7 +46,7 @@ export function IconButton({
       <CountBadge count={badgeCount} style={styles.badge} />
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Pill } from '../../components/Pill';
@@ -24,15 +25,13 @@ const MIN_STACKED_HEIGHT = 500;
 export default function ScanTicketsScreen({ navigation, route }) {
   const { tripId } = route.params;
   const manifest = useManifest(tripId);
+  const openPassengers = useCallback(
+    () => navigation.navigate('PassengerList', { tripId }, { pop: true }),
+    [navigation, tripId],
+  );
 
   if (!manifest.trip) return <ManifestFallback title={TITLE} manifest={manifest} />;
-  return (
-    <Scanner
-      key={tripId}
-      manifest={manifest}
-      onOpenPassengers={() => navigation.navigate('PassengerList', { tripId }, { pop: true })}
-    />
-  );
+  return <Scanner key={tripId} manifest={manifest} onOpenPassengers={openPassengers} />;
 }
 
 function Scanner({ manifest, onOpenPassengers }) {
@@ -82,7 +81,7 @@ function Scanner({ manifest, onOpenPassengers }) {
   );
 }
 
-function BoardedCount({ trip, onPress }) {
+const BoardedCount = memo(function BoardedCount({ trip, onPress }) {
   const { validated_count: boardedCount, booked_count: bookedCount } = trip;
   return (
     <PressableScale
@@ -93,7 +92,7 @@ function BoardedCount({ trip, onPress }) {
       <Pill tone="success" icon="people" label={`${boardedCount} / ${bookedCount}`} />
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panes: { flex: 1 },

@@ -1,7 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
-import { useServices } from '../../../hooks/useServices';
+import { useIsAppActive } from '../../../hooks/useIsAppActive';
 
 function getAccessState(permission) {
   if (!permission) return 'loading';
@@ -12,8 +12,7 @@ function getAccessState(permission) {
 
 /** `state` is loading, granted, undecided, denied (the system will ask again) or blocked. */
 export function useCameraAccess() {
-  const { appState } = useServices();
-  const isAppActive = useSyncExternalStore(appState.subscribe, appState.isActive);
+  const isAppActive = useIsAppActive();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({ get: false });
 
   // expo-camera does not notice a permission that was changed in Settings.
