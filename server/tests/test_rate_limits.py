@@ -1,8 +1,9 @@
 import pytest
+import requests
 
 from tests.support.client import get_error
 from tests.support.factories import PASSWORD, PASSWORD_HASH, create_account
-from tests.support.processes import RedisProcess
+from tests.support.processes import GunicornProcess, RedisProcess, build_production_settings
 from waybill.services.identity import passwords
 
 DEPOT_ADDRESS = "192.0.2.1"
@@ -88,11 +89,15 @@ def test_address_comes_from_the_trusted_proxy_and_not_from_the_client(create_oth
 
 @pytest.mark.usefixtures("app")
 @pytest.mark.parametrize("outage", ["stopped", "suspended"])
-def test_limit_holds_during_a_redis_outage(create_other_app, outage):
-    with RedisProcess() as redis, getattr(redis, outage)():
-        client = create_other_app(REDIS_URL=redis.url).test_client()
-
-        responses = [client.post("/auth/login", json=WRONG_CREDENTIALS) for _ in range(11)]
+def test_limit_holds_during_a_redis_outage(server_settings, outage):
+    # The limiter is a global that remembers an outage, so this server has a process of its own.
+    with (
+        RedisProcess() as redis,
+        GunicornProcess(build_production_settings(server_settings, redis.url)) as server,
+        getattr(redis, outage)(),
+    ):
+        login_url = f"{server.url}/auth/login"
+        responses = [requests.post(login_url, json=WRONG_CREDENTIALS) for _ in range(11)]
 
     assert [response.status_code for response in responses] == [401] * 10 + [429]
 
