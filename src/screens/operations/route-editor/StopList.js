@@ -99,21 +99,23 @@ export function StopList({ control, header, footer }) {
                 label={stops.length > 0 ? pluralize(stops.length, 'stop') : 'Stops'}
                 style={styles.label}
               />
-              <Button
-                label="Import from file"
-                icon="document-attach-outline"
-                variant="text"
-                onPress={() => setIsImportOpen(true)}
-              />
-              {stops.length > MAX_STOP_COUNT_ON_SCREEN && (
-                <IconButton
-                  variant="tile"
-                  icon="add"
-                  label="Insert a stop"
-                  disabled={isFull}
-                  onPress={openNewStop}
+              <Row gap="sm">
+                <Button
+                  label="Import from file"
+                  icon="document-attach-outline"
+                  variant="text"
+                  onPress={() => setIsImportOpen(true)}
                 />
-              )}
+                {stops.length > MAX_STOP_COUNT_ON_SCREEN && (
+                  <IconButton
+                    variant="tile"
+                    icon="add"
+                    label="Insert a stop"
+                    disabled={isFull}
+                    onPress={openNewStop}
+                  />
+                )}
+              </Row>
             </Row>
           </Stack>
         }
