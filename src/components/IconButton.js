@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes } from '../styles/tokens';
@@ -18,7 +17,7 @@ const VARIANTS = {
   accentRound: { iconColor: 'onAccent', style: [filled, round] },
 };
 
-export const IconButton = memo(function IconButton({
+export function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -46,7 +45,7 @@ export const IconButton = memo(function IconButton({
       <CountBadge count={badgeCount} style={styles.badge} />
     </PressableScale>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CameraPrompt } from './CameraPrompt';
@@ -8,7 +8,7 @@ import { QrCamera } from './QrCamera';
 import { useCameraAccess } from './useCameraAccess';
 
 /** The camera, or the reason why there is none. */
-export const CameraPanel = memo(function CameraPanel({ onScan }) {
+export function CameraPanel({ onScan }) {
   const { state, isAppActive, requestPermission } = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -37,7 +37,7 @@ export const CameraPanel = memo(function CameraPanel({ onScan }) {
       {renderContent()}
     </View>
   );
-});
+}
 
 function KeepAwake() {
   // Deactivation rejects on Android once the activity is gone, which needs no handling.

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -7,7 +7,7 @@ import { TextField } from '../../../components/TextField';
 import { useHasLargeText } from '../../../components/useHasLargeText';
 
 /** `onCheck(text)` resolves to the verdict. The keyboard stays open for the next booking ID. */
-export const ManualEntry = memo(function ManualEntry({ onCheck }) {
+export function ManualEntry({ onCheck }) {
   const [text, setText] = useState('');
   const input = useRef(null);
   const hasLargeText = useHasLargeText();
@@ -34,6 +34,7 @@ export const ManualEntry = memo(function ManualEntry({ onCheck }) {
         onChangeText={setText}
         onSubmitEditing={checkText}
         submitBehavior="submit"
+        blurOnSubmit={false}
         enterKeyHint="go"
         autoCapitalize="characters"
         autoComplete="off"
@@ -44,7 +45,7 @@ export const ManualEntry = memo(function ManualEntry({ onCheck }) {
       <Button variant={text.trim() ? 'primary' : 'secondary'} label="Check" onPress={checkText} />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   field: { flex: 1, minWidth: 0 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -37,7 +38,7 @@ function Prompt({ icon, text, color = 'textSecondary' }) {
   );
 }
 
-function VerdictCard({ verdict }) {
+const VerdictCard = memo(function VerdictCard({ verdict }) {
   const Content = verdict.isValid ? ValidContent : RejectedContent;
   return (
     <Animated.View
@@ -48,7 +49,7 @@ function VerdictCard({ verdict }) {
       <Content {...verdict} />
     </Animated.View>
   );
-}
+});
 
 function ValidContent({ title, headline, detail, seat, scanId }) {
   const syncState = useScanSyncState(scanId);
