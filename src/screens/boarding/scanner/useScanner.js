@@ -7,9 +7,6 @@ import { useTripActions } from '../../../hooks/useTripActions';
 import { describeScanError, describeScanOutcome, formatSpokenVerdict } from './scanVerdicts';
 
 const CHECKING = { isChecking: true };
-// The previous passenger's green card must not stand for this ticket during a slow check. A faster
-// one goes from card to card, with no flicker between them.
-const CHECKING_DELAY_MS = 100;
 
 /**
  * Checks tickets for `trip` and signals each verdict. `scan` is null, then
@@ -30,12 +27,12 @@ export function useScanner(trip) {
   const checkTicket = useCallback(
     (value) => {
       async function runCheck() {
-        const checkingTimer = setTimeout(() => setScan(CHECKING), CHECKING_DELAY_MS);
+        // The previous passenger's green card must not stand for this ticket while it is checked.
+        setScan(CHECKING);
         const verdict = await scanTicket(value).then(
           (outcome) => describeScanOutcome(outcome, context.current),
           (error) => describeScanError(error, context.current),
         );
-        clearTimeout(checkingTimer);
         setScan({ verdict });
         if (verdict.isValid) feedback.playValid();
         else feedback.playRejected();
