@@ -2,7 +2,8 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
-from flask import Flask, request
+from flask import Flask, Request, request
+from flask.sessions import SessionInterface
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -17,7 +18,16 @@ from waybill.models import db
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+class NullSessionInterface(SessionInterface):
+    """The API has no cookies. Flask's default would build a cookie signer for every request."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
 class WaybillFlask(Flask):
+    session_interface = NullSessionInterface()
+
     def log_exception(self, exc_info: Any) -> None:
         """Log the URL rule instead of the path, which can hold a booking's external reference."""
         self.logger.error("Exception on %s %s", request.method, request.url_rule, exc_info=exc_info)

@@ -14,6 +14,12 @@ class ResponseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.required = True
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # A shortcut for the usual case: marshmallow's general lookup takes a third of a dump.
+        if "." in attr or hasattr(obj, "__getitem__"):
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
+
 
 class ErrorSchema(Schema):
     code = fields.String(required=True)

@@ -5,8 +5,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Connection
+
 from waybill.clock import clamp_to_now
-from waybill.models import BookingState, ConflictReason, TripStatus, ValidationResult
+from waybill.models import BookingState, ConflictReason, TripStatus, ValidationResult, db
 from waybill.services.access import Actor, can_access_trip
 from waybill.services.errors import NotFoundError, ServiceError
 from waybill.services.events import publish_trip_updated
@@ -56,7 +58,8 @@ def record_scans(
     actor: Actor, trip_id: UUID, scans: Sequence[Scan]
 ) -> list[ScanOutcome | ServiceError]:
     """Decide the scans in order under the trip's lock. A refused one does not affect the rest."""
-    trip = records.lock_trip_record(trip_id)
+    connection = db.session.connection()
+    trip = records.lock_trip_record(connection, trip_id)
     if trip is None:
         raise NotFoundError(f"Trip {trip_id} not found")
     unassigned_at = None
@@ -65,7 +68,7 @@ def record_scans(
         if unassigned_at is None:
             raise NotFoundError(f"Trip {trip_id} not found")
 
-    recorder = ScanRecorder(actor, trip, unassigned_at, scans)
+    recorder = ScanRecorder(connection, actor, trip, unassigned_at, scans)
     outcomes: list[ScanOutcome | ServiceError] = []
     for scan in scans:
         try:
@@ -80,19 +83,25 @@ class ScanRecorder:
     """Applies scans to rows held in memory, then writes the changed rows together."""
 
     def __init__(
-        self, actor: Actor, trip: TripRecord, unassigned_at: datetime | None, scans: Sequence[Scan]
+        self,
+        connection: Connection,
+        actor: Actor,
+        trip: TripRecord,
+        unassigned_at: datetime | None,
+        scans: Sequence[Scan],
     ) -> None:
+        self._connection = connection
         self._actor = actor
         self._trip = trip
         self._is_former_captain = unassigned_at is not None
         self._conflict_reporter = ConflictReporter(actor, trip, unassigned_at)
 
-        self._validations = records.load_validations([scan.id for scan in scans])
+        self._validations = records.load_validations(connection, [scan.id for scan in scans])
         values = {scan.scanned_value for scan in scans}
         values |= {validation.scanned_value for validation in self._validations.values()}
         self._tickets = {value: parse_ticket(value) for value in values}
         codes = [ticket.booking_code for ticket in self._tickets.values() if ticket]
-        self._bookings = records.load_bookings(trip.company_id, codes)
+        self._bookings = records.load_bookings(connection, trip.company_id, codes)
 
         self._new_validations: dict[UUID, ValidationRecord] = {}
         self._changed_validations: list[ValidationRecord] = []
@@ -107,9 +116,9 @@ class ScanRecorder:
         return self._build_outcome(validation)
 
     def save_changes(self) -> None:
-        records.insert_validations(self._new_validations.values())
-        records.update_validations(self._changed_validations)
-        records.update_bookings(self._changed_bookings.values())
+        records.insert_validations(self._connection, self._new_validations.values())
+        records.update_validations(self._connection, self._changed_validations)
+        records.update_bookings(self._connection, self._changed_bookings.values())
         if self._new_validations or self._changed_validations:
             publish_trip_updated(self._trip)
 

@@ -1,14 +1,28 @@
 """The rows of the scan path and its prebuilt statements, which bypass the ORM for speed."""
 
+import json
 from collections.abc import Collection
 from dataclasses import dataclass, fields
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, insert, select, update
+from sqlalchemy import (
+    JSON,
+    Connection,
+    Row,
+    Text,
+    bindparam,
+    cast,
+    column,
+    func,
+    insert,
+    select,
+    update,
+)
 
-from waybill.models import Base, BookingState, ConflictReason, ValidationResult, db
+from waybill.models import Base, BookingState, ConflictReason, ValidationResult
+from waybill.services.scans.keyed_statement import KeyedStatement
 
 TripRecord = Row[Any]
 
@@ -53,6 +67,7 @@ _trips = Base.metadata.tables["trips"]
 _bookings = Base.metadata.tables["bookings"]
 _validations = Base.metadata.tables["validations"]
 _booking_columns = {**_bookings.c, "trip_depart_at": _trips.c.depart_at}
+_validation_columns = [_validations.c[field.name] for field in fields(ValidationRecord)]
 
 OFFLINE_COLUMNS = (
     "is_offline",
@@ -72,75 +87,82 @@ LOCK_TRIP = (
         *_trips.c["depart_at", "earliest_depart_at", "status", "status_changed_at"],
     )
 )
-SELECT_VALIDATIONS = select(
-    *(_validations.c[field.name] for field in fields(ValidationRecord))
-).where(_validations.c.id.in_(bindparam("ids", expanding=True)))
-SELECT_BOOKINGS = (
+SELECT_VALIDATIONS = KeyedStatement(select(*_validation_columns), _validations.c.id)
+SELECT_BOOKINGS = KeyedStatement(
     select(*(_booking_columns[field.name] for field in fields(BookingRecord)))
     .join_from(_bookings, _trips)
-    .where(
-        _bookings.c.booking_code.in_(bindparam("codes", expanding=True)),
-        _trips.c.company_id == bindparam("company_id"),
-    )
+    .where(_trips.c.company_id == bindparam("company_id")),
+    _bookings.c.booking_code,
 )
-# RETURNING makes SQLAlchemy send many rows in one statement instead of one statement each.
-INSERT_VALIDATIONS = insert(_validations).returning(_validations.c.id)
+INSERT_VALIDATION = insert(_validations)
+# PostgreSQL only. One JSON parameter costs psycopg far less than one parameter for each value.
+INSERT_VALIDATIONS_FROM_JSON = insert(_validations).from_select(
+    _validation_columns,
+    func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+    .table_valued(*(column(item.name, item.type) for item in _validation_columns))
+    .render_derived(with_types=True)
+    .select(),
+)
 UPDATE_VALIDATION = update(_validations).where(_validations.c.id == bindparam("row_id"))
-BOARD_BOOKINGS = (
+BOARD_BOOKINGS = KeyedStatement(
     update(_bookings)
-    .where(
-        _validations.c.id.in_(bindparam("validation_ids", expanding=True)),
-        _bookings.c.id == _validations.c.booking_id,
-    )
+    .where(_bookings.c.id == _validations.c.booking_id)
     .values(
         state=BookingState.BOARDED,
         validated_at=_validations.c.at,
         validated_by=_validations.c.by,
         validation_id=_validations.c.id,
-    )
+    ),
+    _validations.c.id,
 )
-UNCHECK_BOOKINGS = (
-    update(_bookings)
-    .where(_bookings.c.id.in_(bindparam("booking_ids", expanding=True)))
-    .values(state=BookingState.UNCHECKED, validated_at=None, validated_by=None, validation_id=None)
+UNCHECK_BOOKINGS = KeyedStatement(
+    update(_bookings).values(
+        state=BookingState.UNCHECKED, validated_at=None, validated_by=None, validation_id=None
+    ),
+    _bookings.c.id,
 )
 
 
-def lock_trip_record(trip_id: UUID) -> TripRecord | None:
-    return db.session.connection().execute(LOCK_TRIP, {"trip_id": trip_id}).first()
+def lock_trip_record(connection: Connection, trip_id: UUID) -> TripRecord | None:
+    return connection.execute(LOCK_TRIP, {"trip_id": trip_id}).first()
 
 
-def load_validations(ids: list[UUID]) -> dict[UUID, ValidationRecord]:
-    rows = db.session.connection().execute(SELECT_VALIDATIONS, {"ids": ids})
+def load_validations(connection: Connection, ids: list[UUID]) -> dict[UUID, ValidationRecord]:
+    rows = SELECT_VALIDATIONS.execute(connection, ids).all()
     return {row.id: ValidationRecord(*row) for row in rows}
 
 
-def load_bookings(company_id: UUID, codes: list[str]) -> dict[str, BookingRecord]:
+def load_bookings(
+    connection: Connection, company_id: UUID, codes: list[str]
+) -> dict[str, BookingRecord]:
     """Return the company's bookings that have one of `codes`, by code."""
     if not codes:
         return {}
-    parameters = {"company_id": company_id, "codes": codes}
-    rows = db.session.connection().execute(SELECT_BOOKINGS, parameters)
+    rows = SELECT_BOOKINGS.execute(connection, codes, company_id=company_id).all()
     return {row.booking_code: BookingRecord(*row) for row in rows}
 
 
-def insert_validations(validations: Collection[ValidationRecord]) -> None:
-    if validations:
-        db.session.connection().execute(INSERT_VALIDATIONS, [vars(item) for item in validations])
+def insert_validations(connection: Connection, validations: Collection[ValidationRecord]) -> None:
+    rows = [vars(item) for item in validations]
+    if len(rows) > 1 and connection.dialect.name == "postgresql":
+        rows_json = json.dumps(rows, default=str, ensure_ascii=False)
+        connection.execute(INSERT_VALIDATIONS_FROM_JSON, {"rows": rows_json})
+    elif rows:
+        connection.execute(INSERT_VALIDATION, rows)
 
 
-def update_validations(validations: Collection[ValidationRecord]) -> None:
+def update_validations(connection: Connection, validations: Collection[ValidationRecord]) -> None:
     rows = [
         {"row_id": item.id, **{name: getattr(item, name) for name in OFFLINE_COLUMNS}}
         for item in validations
     ]
     if rows:
-        db.session.connection().execute(UPDATE_VALIDATION, rows)
+        connection.execute(UPDATE_VALIDATION, rows)
 
 
-def update_bookings(bookings: Collection[BookingRecord]) -> None:
+def update_bookings(connection: Connection, bookings: Collection[BookingRecord]) -> None:
     """Board each booking from its stored validation, or uncheck it if it has none."""
     if validation_ids := [item.validation_id for item in bookings if item.validation_id]:
-        db.session.connection().execute(BOARD_BOOKINGS, {"validation_ids": validation_ids})
+        BOARD_BOOKINGS.execute(connection, validation_ids)
     if booking_ids := [item.id for item in bookings if not item.validation_id]:
-        db.session.connection().execute(UNCHECK_BOOKINGS, {"booking_ids": booking_ids})
+        UNCHECK_BOOKINGS.execute(connection, booking_ids)
