@@ -1,6 +1,7 @@
 """Validates and re-encodes photos. Pure CPU work: no database and no Flask context."""
 
 from io import BytesIO
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageOps
 
@@ -18,7 +19,7 @@ def encode_photo(content: bytes) -> bytes:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_PHOTO_PIXELS:
                 raise Image.DecompressionBombError
-            return _encode_image(image)
+            pixels = _decode_pixels(image)
     except Image.DecompressionBombError as error:
         raise RuleError(
             "photo_too_many_pixels",
@@ -31,9 +32,10 @@ def encode_photo(content: bytes) -> bytes:
         raise RuleError(
             "photo_invalid", "file is not a complete JPEG, PNG or WebP image", field="file"
         ) from error
+    return _encode_jpeg(pixels)
 
 
-def _encode_image(image: Image.Image) -> bytes:
+def _decode_pixels(image: Image.Image) -> Image.Image:
     # `draft` lets the JPEG decoder skip the detail that the resize would discard.
     image.draft("RGB", (MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS))
     ImageOps.exif_transpose(image, in_place=True)
@@ -42,9 +44,18 @@ def _encode_image(image: Image.Image) -> bytes:
         image = image.point(lambda sample: sample / 256)
     pixels = image.convert("RGBA" if image.has_transparency_data else "RGB")
     pixels.thumbnail((MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS))
-    # A new image has none of the source's EXIF, XMP or comment segments.
-    output_image = Image.new("RGB", pixels.size, "white")
-    output_image.paste(pixels, mask=pixels if pixels.mode == "RGBA" else None)
-    output = BytesIO()
-    output_image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    if pixels.mode == "RGB":
+        return pixels
+    background = Image.new("RGB", pixels.size, "white")
+    background.paste(pixels, mask=pixels)
+    return background
+
+
+def _encode_jpeg(pixels: Image.Image) -> bytes:
+    # `save` would copy metadata, such as the comment, from `info`.
+    pixels.info.clear()
+    # Pillow releases the GIL while it encodes to a file descriptor, but not to a `BytesIO`.
+    with TemporaryFile() as output:
+        pixels.save(output, "JPEG", quality=JPEG_QUALITY)
+        output.seek(0)
+        return output.read()
