@@ -10,7 +10,9 @@ class KeyedStatement:
     SQLAlchemy renders an IN list again on every execution, so a single key is compared with `=`.
     """
 
-    def __init__(self, statement: Select[*tuple[Any, ...]] | Update, key_column: ColumnElement[Any]) -> None:
+    def __init__(
+        self, statement: Select[*tuple[Any, ...]] | Update, key_column: ColumnElement[Any]
+    ) -> None:
         self._by_key = statement.where(key_column == bindparam("key"))
         self._by_keys = statement.where(key_column.in_(bindparam("keys", expanding=True)))
 
