@@ -158,3 +158,29 @@ test('Scan history', async ({ company, openApp }) => {
   await captureWhenVisible(device, 'See what happened', 'trip-detail-scan-conflict');
   await pressAndCapture(device, 'See what happened', 'may be on the bus', 'scan-history');
 });
+
+test('the scanner while its trip loads, and after a failure', async ({ company, openApp }) => {
+  const manifestPath = `/trips/${(await company.createTrip()).id}/manifest`;
+  let release;
+  const device = await openApp(company.captain, {
+    beforeStart: async ({ failRequests, holdRequests }) => {
+      await failRequests('GET', manifestPath);
+      release = await holdRequests('GET', manifestPath);
+    },
+  });
+  await getButton(device, 'Scan tickets').first().click();
+  await device.capture('scan-loading');
+  release();
+  await captureWhenVisible(device, 'Could not load this', 'scan-error');
+});
+
+test('a camera that does not start', async ({ company, openApp }) => {
+  await company.createTrip();
+  const device = await openApp(company.captain);
+  await device.page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('The camera is in use', 'NotReadableError'));
+  });
+  await openScanner(device);
+  await captureWhenVisible(device, 'The camera did not start', 'scan-camera-failed');
+});
