@@ -183,4 +183,8 @@ test('a camera that does not start', async ({ company, openApp }) => {
   });
   await openScanner(device);
   await captureWhenVisible(device, 'The camera did not start', 'scan-camera-failed');
+
+  // expo-camera warns of the failure that this test causes. Any other message still fails it.
+  const problems = device.consoleProblems.splice(0);
+  expect(problems.filter((text) => !text.includes('NotReadableError'))).toEqual([]);
 });
