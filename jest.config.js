@@ -1,5 +1,9 @@
 const os = require('node:os');
 
+const { TIME_ZONE } = require('./test/support/timeZone');
+
+process.env.TZ = TIME_ZONE;
+
 const untranspiledPackages = [
   'react-native',
   '@react-native',

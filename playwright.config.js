@@ -3,6 +3,8 @@ const path = require('node:path');
 
 const { defineConfig } = require('@playwright/test');
 
+const { TIME_ZONE } = require('./test/support/timeZone');
+
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Without a result Playwright uses the browser of `npx playwright install chromium`. */
@@ -27,7 +29,7 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Asia/Kolkata',
+    timezoneId: TIME_ZONE,
     colorScheme: 'dark',
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['clipboard-read', 'clipboard-write'],

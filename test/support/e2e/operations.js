@@ -1,9 +1,8 @@
 // Steps through the operations screens, shared by their end-to-end tests and screenshots.
 import dayjs from 'dayjs';
 
+import { UTC_OFFSET_HOURS } from '../timeZone';
 import { fillField, pickOption, pressButton } from './steps';
-
-const INDIA_OFFSET_MS = 330 * 60_000;
 
 export async function openCreateMenuItem(device, title) {
   await pressButton(device, 'Create');
@@ -12,7 +11,7 @@ export async function openCreateMenuItem(device, title) {
 
 /** Returns a time as the date picker's text, in the time zone of the test browser. */
 export function toPickerText(time) {
-  return new Date(dayjs(time).valueOf() + INDIA_OFFSET_MS).toISOString().slice(0, 16);
+  return dayjs(time).add(UTC_OFFSET_HOURS, 'hour').toISOString().slice(0, 16);
 }
 
 export async function fillBus(device, plate, seatCount) {
